@@ -1,0 +1,1 @@
+//! Places, sources and walking routes for the Yonder app.
