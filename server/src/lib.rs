@@ -1,5 +1,17 @@
 //! Places, sources and walking routes for the Yonder app.
 
+pub mod config;
+pub mod coordinate;
 pub mod coverage;
+pub mod database;
+pub mod dataset_version;
+pub mod http;
 pub mod import;
+pub mod jobs;
+pub mod logging;
 pub mod osm;
+pub mod places;
+pub mod server;
+pub mod sources;
+pub mod state;
+pub mod upstream;

@@ -1,0 +1,3 @@
+//! Landmarks and building footprints around a position.
+
+pub mod model;

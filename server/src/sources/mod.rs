@@ -1,0 +1,3 @@
+//! The stories of places, and where they come from.
+
+pub mod model;

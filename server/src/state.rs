@@ -1,0 +1,34 @@
+//! What the handlers and jobs of one server process share.
+
+use std::sync::Arc;
+
+use sqlx::PgPool;
+
+use crate::{
+    config::Config, dataset_version::DatasetVersion, http::rate_limit::RateLimits, jobs::JobQueue,
+    upstream,
+};
+
+pub type AppState = Arc<AppContext>;
+
+pub struct AppContext {
+    pub config: Config,
+    pub pool: PgPool,
+    pub dataset_version: DatasetVersion,
+    pub jobs: JobQueue,
+    pub upstream_client: reqwest::Client,
+    pub rate_limits: RateLimits,
+}
+
+impl AppContext {
+    pub fn new(config: Config, pool: PgPool) -> Result<Self, reqwest::Error> {
+        Ok(Self {
+            dataset_version: DatasetVersion::new(pool.clone()),
+            jobs: JobQueue::new(pool.clone()),
+            upstream_client: upstream::build_client(&config.user_agent)?,
+            rate_limits: RateLimits::new(&config.http),
+            config,
+            pool,
+        })
+    }
+}

@@ -1,0 +1,5 @@
+//! Tests against a real PostgreSQL server, which `DATABASE_URL` locates.
+#![allow(clippy::unwrap_used, reason = "a panic is how a test helper fails")]
+
+mod http;
+mod support;
