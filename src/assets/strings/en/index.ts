@@ -1,0 +1,27 @@
+import {camera} from './camera';
+import {common} from './common';
+import {guidance} from './guidance';
+import {history} from './history';
+import {location} from './location';
+import {map} from './map';
+import {narration} from './narration';
+import {nearby} from './nearby';
+import {onboarding} from './onboarding';
+import {place} from './place';
+import {settings} from './settings';
+import {unlock} from './unlock';
+
+export const en = {
+  camera,
+  common,
+  guidance,
+  history,
+  location,
+  map,
+  narration,
+  nearby,
+  onboarding,
+  place,
+  settings,
+  unlock,
+};

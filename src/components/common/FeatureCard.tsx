@@ -1,0 +1,35 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../assets/theme/tokens';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import type {Icon} from './icon';
+import {IconDisc} from './IconDisc';
+
+interface FeatureCardProps {
+  icon: Icon;
+  title: string;
+  description: string;
+  /** A trailing control or status. */
+  children?: ReactNode;
+}
+
+export function FeatureCard({icon, title, description, children}: FeatureCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <IconDisc icon={icon} />
+      <View style={styles.text}>
+        <AppText variant="bodyBold">{title}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {description}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  text: {flex: 1},
+});

@@ -1,0 +1,17 @@
+import {StyleSheet, useColorScheme} from 'react-native';
+import {darkTheme, lightTheme, type Theme} from '../assets/theme/themes';
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+/** Builds a style sheet once per theme, and returns a hook that picks the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+  return function useStyles(): Styles {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}

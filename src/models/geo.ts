@@ -1,0 +1,5 @@
+import type {components} from './api.generated';
+
+export type Coordinate = components['schemas']['Coordinate'];
+
+export type LatLon = [lat: number, lon: number];

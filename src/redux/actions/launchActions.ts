@@ -1,0 +1,14 @@
+import type {AppThunk} from '../store';
+import {refreshPermissions} from './permissionActions';
+import {loadSettings} from './settingsActions';
+
+/** Loads what the first screen needs, all of it local. A failed step leaves its defaults. */
+export function loadLaunchState(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {services}) => {
+    await Promise.allSettled([
+      services.loadFonts(),
+      dispatch(loadSettings()),
+      dispatch(refreshPermissions()),
+    ]);
+  };
+}

@@ -1,0 +1,36 @@
+import {
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type {Services} from '../services/services';
+import {rootReducer, type RootState} from './rootReducer';
+
+/** The third argument of every thunk: the services, and the objects that the app builds on them. */
+export interface ThunkContext {
+  services: Services;
+}
+
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
+export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+export function createAppStore(services: Services): AppStore {
+  const context: ThunkContext = {
+    services,
+  };
+  return configureStore({
+    reducer: rootReducer,
+    // The state holds positions, which must not leave the process.
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: context},
+        // Both checks traverse the whole state, which holds thousands of footprints.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

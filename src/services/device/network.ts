@@ -1,0 +1,5 @@
+import type {Unsubscribe} from '../unsubscribe';
+
+export interface Network {
+  watchConnectivity(onChange: (isConnected: boolean) => void): Unsubscribe;
+}

@@ -1,0 +1,6 @@
+export interface WebViewProps {
+  /** An HTTPS URL. */
+  url: string;
+  onLoad(): void;
+  onError(): void;
+}
