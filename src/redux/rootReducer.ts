@@ -1,5 +1,6 @@
 import {combineSlices} from '@reduxjs/toolkit';
 import {entitlementSlice} from './slices/entitlementSlice';
+import {headingCorrectionSlice} from './slices/headingCorrectionSlice';
 import {noticeSlice} from './slices/noticeSlice';
 import {permissionsSlice} from './slices/permissionsSlice';
 import {placesSlice} from './slices/placesSlice';
@@ -8,6 +9,7 @@ import {settingsSlice} from './slices/settingsSlice';
 
 export const rootReducer = combineSlices(
   entitlementSlice,
+  headingCorrectionSlice,
   noticeSlice,
   permissionsSlice,
   placesSlice,
