@@ -3,6 +3,7 @@ import {AppState} from 'react-native';
 import {loadLaunchState} from '../redux/actions/launchActions';
 import {refreshPermissions} from '../redux/actions/permissionActions';
 import {useAppDispatch} from '../redux/hooks';
+import {useEntitlementSync} from './useEntitlementSync';
 
 /** Runs the app-wide work of launch and resume. Returns true once the first screen can render. */
 export function useAppLifecycle(): boolean {
@@ -21,6 +22,8 @@ export function useAppLifecycle(): boolean {
     });
     return () => subscription.remove();
   }, [dispatch]);
+
+  useEntitlementSync(isReady);
 
   return isReady;
 }

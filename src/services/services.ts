@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {Billing} from './device/billing';
 import type {Camera} from './device/camera';
 import type {Compass} from './device/compass';
 import type {Haptics} from './device/haptics';
@@ -12,6 +13,7 @@ import type {Sqlite} from './storage/sqlite';
 
 /** Every outside dependency. An entry point builds one and passes it to `App`. */
 export interface Services {
+  billing: Billing;
   camera: Camera;
   compass: Compass;
   haptics: Haptics;

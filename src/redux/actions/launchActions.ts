@@ -1,5 +1,6 @@
 import type {AppThunk} from '../store';
 import {refreshPermissions} from './permissionActions';
+import {loadEntitlement} from './purchaseActions';
 import {loadSettings} from './settingsActions';
 
 /** Loads what the first screen needs, all of it local. A failed step leaves its defaults. */
@@ -8,6 +9,7 @@ export function loadLaunchState(): AppThunk<Promise<void>> {
     await Promise.allSettled([
       services.loadFonts(),
       dispatch(loadSettings()),
+      dispatch(loadEntitlement()),
       dispatch(refreshPermissions()),
     ]);
   };

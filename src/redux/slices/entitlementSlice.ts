@@ -1,12 +1,17 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {type Entitlement, NO_ENTITLEMENT} from '../../models/entitlement';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
-  initialState: {explorer: false},
-  reducers: {},
+  initialState: NO_ENTITLEMENT,
+  reducers: {
+    entitlementChanged: (_state, {payload}: PayloadAction<Entitlement>) => payload,
+  },
   selectors: {
+    selectEntitlement: state => state,
     selectIsExplorer: state => state.explorer,
   },
 });
 
-export const {selectIsExplorer} = entitlementSlice.selectors;
+export const {entitlementChanged} = entitlementSlice.actions;
+export const {selectEntitlement, selectIsExplorer} = entitlementSlice.selectors;
