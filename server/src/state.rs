@@ -18,6 +18,7 @@ pub struct AppContext {
     pub jobs: JobQueue,
     pub upstream_client: reqwest::Client,
     pub rate_limits: RateLimits,
+    pub router: crate::routing::Router,
 }
 
 impl AppContext {
@@ -27,6 +28,7 @@ impl AppContext {
             jobs: JobQueue::new(pool.clone()),
             upstream_client: upstream::build_client(&config.user_agent)?,
             rate_limits: RateLimits::new(&config.http),
+            router: crate::routing::Router::new(pool.clone(), config.http.graph_cache_bytes),
             config,
             pool,
         })

@@ -45,7 +45,9 @@ fn register_routes() -> OpenApiRouter<AppState> {
     let mut description = ApiDescription::openapi();
     // utoipa fills this in from Cargo.toml, which names no licence.
     description.info.license = None;
-    OpenApiRouter::with_openapi(description).routes(routes!(health::get_health))
+    OpenApiRouter::with_openapi(description)
+        .routes(routes!(health::get_health))
+        .routes(routes!(crate::routing::handler::find_route))
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

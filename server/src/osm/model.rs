@@ -10,7 +10,7 @@ use super::Tags;
 const UNITS_PER_DEGREE: f64 = 1e7;
 
 /// A position in OpenStreetMap's own precision of 10⁻⁷ degrees.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, serde::Serialize, serde::Deserialize)]
 pub struct Position {
     pub lat_e7: i32,
     pub lon_e7: i32,

@@ -1,0 +1,161 @@
+//! Adds the outline of a walkable area to the graph, and the straight crossings of it.
+
+use geo::{Coord, LineString, Polygon, Winding};
+use rstar::primitives::{GeomWithData, Rectangle};
+use rstar::{AABB, RTree};
+use rustc_hash::FxHashMap;
+
+use super::builder::{GraphBuilder, project_line};
+use super::surface::{Surface, Waypoint};
+use super::{Area, IndexedSegment, NameId, VertexId};
+use crate::osm::Position;
+use crate::routing::feature::{WalkArea, WayKind};
+use crate::routing::plane::measure_turn;
+
+pub fn count_outline_uses(areas: &[&WalkArea]) -> FxHashMap<Position, u32> {
+    let mut use_counts = FxHashMap::default();
+    for ring in areas.iter().flat_map(|area| &area.rings) {
+        for &position in ring.iter().skip(1) {
+            *use_counts.entry(position).or_default() += 1;
+        }
+    }
+    use_counts
+}
+
+/// Returns `None` for a square that carries traffic, which is walked along its ways only.
+pub fn add_area<'a>(
+    builder: &mut GraphBuilder<'a>,
+    area: &'a WalkArea,
+    segments: &mut RTree<IndexedSegment>,
+    barriers: &RTree<geo::Line>,
+) -> Option<GeomWithData<Rectangle<Coord>, Area>> {
+    let rings: Vec<LineString> = area
+        .rings
+        .iter()
+        .map(|ring| project_line(builder.projection, ring))
+        .collect();
+    let (exterior, holes) = rings.split_first()?;
+    let envelope = AABB::from_points(&exterior.0);
+    let surface = Surface::new(Polygon::new(exterior.clone(), holes.to_vec()), barriers);
+
+    let mut waypoints = Vec::new();
+    for segment in segments.locate_in_envelope_intersecting(envelope) {
+        let edge = &builder.edges[segment.data.0 as usize];
+        if edge.profile.layer != area.profile.layer || edge.profile.kind.is_area() {
+            continue;
+        }
+        if (area.profile.kind, edge.profile.kind) == (WayKind::Square, WayKind::MainRoad)
+            && surface.overlaps(geo::Line::new(segment.geom().from, segment.geom().to))
+        {
+            return None;
+        }
+        for vertex_id in [edge.start, edge.end] {
+            let position = builder.positions[vertex_id as usize];
+            if !builder.blocked_vertex_ids.contains(&vertex_id) && surface.contains(position) {
+                waypoints.push((
+                    vertex_id,
+                    Waypoint {
+                        position,
+                        corner_neighbors: None,
+                    },
+                ));
+            }
+        }
+    }
+
+    let name_id = builder.intern_name(area.name.as_deref());
+    for (ring_index, ring) in rings.iter().enumerate() {
+        let outline = Outline {
+            area,
+            name_id,
+            ring_index,
+            ring,
+        };
+        waypoints.extend(outline.add_to(builder, segments));
+    }
+    // The stable sort keeps the first entry of a vertex, which is the one without a tangent rule.
+    waypoints.sort_by_key(|&(vertex_id, _)| vertex_id);
+    waypoints.dedup_by_key(|&mut (vertex_id, _)| vertex_id);
+    let (vertex_ids, waypoints): (Vec<_>, Vec<_>) = waypoints.into_iter().unzip();
+
+    for (first, second) in surface.find_crossings(&waypoints) {
+        let points = [waypoints[first].position, waypoints[second].position];
+        builder.add_edge(
+            (vertex_ids[first], vertex_ids[second]),
+            &points,
+            area.profile,
+            name_id,
+        );
+    }
+    let data = Area {
+        surface,
+        profile: area.profile,
+        name_id,
+        vertex_ids,
+    };
+    Some(GeomWithData::new(Rectangle::from_aabb(envelope), data))
+}
+
+/// One projected ring of an area. Ring 0 is the exterior.
+struct Outline<'a> {
+    area: &'a WalkArea,
+    name_id: Option<NameId>,
+    ring_index: usize,
+    ring: &'a LineString,
+}
+
+impl Outline<'_> {
+    /// Adds the ring as edges between its waypoints, and returns those.
+    fn add_to(
+        &self,
+        builder: &mut GraphBuilder,
+        segments: &mut RTree<IndexedSegment>,
+    ) -> Vec<(VertexId, Waypoint)> {
+        let points = &self.ring.0;
+        let is_surface_on_left = self.ring.is_ccw() == (self.ring_index == 0);
+        let mut waypoints = Vec::new();
+        let mut splits: Vec<(usize, VertexId)> = Vec::new();
+        for (index, position) in self.area.rings[self.ring_index]
+            .iter()
+            .enumerate()
+            .take(points.len() - 1)
+        {
+            let point = points[index];
+            let previous = points[index.checked_sub(1).unwrap_or(points.len() - 2)];
+            let next = points[index + 1];
+            let is_entrance = builder.outline_use_counts[position] > 1
+                || builder.outline_vertex_ids.contains_key(position);
+            // A shortest crossing bends only at corners that point into the surface.
+            let is_corner =
+                (measure_turn(point - previous, next - point) > 0.0) == is_surface_on_left;
+            if is_entrance || is_corner || index == 0 {
+                let known_id = builder.outline_vertex_ids.get(position).copied();
+                let vertex_id = known_id.unwrap_or_else(|| builder.add_vertex(point));
+                builder.outline_vertex_ids.insert(*position, vertex_id);
+                splits.push((index, vertex_id));
+                let corner_neighbors = (!is_entrance).then_some([previous, next]);
+                waypoints.push((
+                    vertex_id,
+                    Waypoint {
+                        position: point,
+                        corner_neighbors,
+                    },
+                ));
+            }
+        }
+        splits.push((points.len() - 1, splits[0].1));
+        for pair in splits.windows(2) {
+            let edge_points = &points[pair[0].0..=pair[1].0];
+            let edge_id = builder.add_edge(
+                (pair[0].1, pair[1].1),
+                edge_points,
+                self.area.profile,
+                self.name_id,
+            );
+            builder
+                .list_segments(edge_id)
+                .for_each(|segment| segments.insert(segment));
+        }
+        waypoints
+    }
+}

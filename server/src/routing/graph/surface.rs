@@ -1,0 +1,98 @@
+//! Straight-line movement across a square.
+
+use geo::{Coord, CoordsIter, Intersects, Line, LinesIter, Polygon};
+use rstar::{RTree, RTreeObject};
+
+use crate::routing::plane::trim_segment;
+
+/// A crossing may touch the outline this close to its ends, since the ends lie on it.
+const END_TOLERANCE_M: f64 = 0.05;
+/// Crossings grow with the square of the waypoints, so larger sets are thinned to this count.
+const MAX_WAYPOINT_COUNT: usize = 300;
+
+/// A projected polygon, with the fences and walls that stand on it.
+pub struct Surface {
+    polygon: Polygon,
+    obstacles: RTree<Line>,
+}
+
+/// A point at which a crossing can start or end.
+#[derive(Clone, Copy)]
+pub struct Waypoint {
+    pub position: Coord,
+    /// For a corner that no way leads to, its neighbours on the outline.
+    pub corner_neighbors: Option<[Coord; 2]>,
+}
+
+impl Surface {
+    pub fn new(polygon: Polygon, barriers: &RTree<Line>) -> Self {
+        let nearby_barriers = barriers.locate_in_envelope_intersecting(polygon.envelope());
+        let obstacles = polygon
+            .lines_iter()
+            .chain(nearby_barriers.copied())
+            .collect();
+        Self {
+            obstacles: RTree::bulk_load(obstacles),
+            polygon,
+        }
+    }
+
+    /// The outline counts as inside.
+    pub fn contains(&self, point: Coord) -> bool {
+        self.polygon.intersects(&point)
+    }
+
+    pub fn overlaps(&self, line: Line) -> bool {
+        self.polygon.intersects(&line)
+    }
+
+    /// Whether the straight line between two points of the surface stays on it, unobstructed.
+    pub fn can_cross(&self, start: Coord, end: Coord) -> bool {
+        let Some(line) = trim_segment(start, end, END_TOLERANCE_M) else {
+            return true;
+        };
+        !crosses_any(&self.obstacles, line) && self.contains((start + end) / 2.0)
+    }
+
+    /// Returns the index pairs of `waypoints` between which a shortest route may cross the surface.
+    pub fn find_crossings(&self, waypoints: &[Waypoint]) -> Vec<(usize, usize)> {
+        let stride = waypoints.len().div_ceil(MAX_WAYPOINT_COUNT).max(1);
+        let waypoints: Vec<_> = waypoints.iter().enumerate().step_by(stride).collect();
+        let mut crossings = Vec::new();
+        for (offset, &(first_index, first)) in waypoints.iter().enumerate() {
+            for &(second_index, second) in &waypoints[offset + 1..] {
+                if first.is_tangent_towards(second.position)
+                    && second.is_tangent_towards(first.position)
+                    && self.can_cross(first.position, second.position)
+                {
+                    crossings.push((first_index, second_index));
+                }
+            }
+        }
+        crossings
+    }
+
+    pub fn estimate_heap_bytes(&self) -> usize {
+        (self.polygon.coords_count() + 6 * self.obstacles.size()) * size_of::<Coord>()
+    }
+}
+
+impl Waypoint {
+    /// A shortest route passes a corner only on a line that has the obstacle to one side.
+    fn is_tangent_towards(&self, target: Coord) -> bool {
+        self.corner_neighbors.is_none_or(|neighbors| {
+            let direction = target - self.position;
+            let [before, after] = neighbors.map(|neighbor| {
+                let offset = neighbor - self.position;
+                direction.x * offset.y - direction.y * offset.x
+            });
+            before * after >= 0.0
+        })
+    }
+}
+
+pub fn crosses_any(obstacles: &RTree<Line>, line: Line) -> bool {
+    obstacles
+        .locate_in_envelope_intersecting(line.envelope())
+        .any(|obstacle| obstacle.intersects(&line))
+}

@@ -1,0 +1,251 @@
+//! Turns a path into the instructions that a pedestrian needs.
+
+use geo::Coord;
+
+use super::feature::WayKind;
+use super::graph::{Graph, NameId};
+use super::model::{Maneuver, ManeuverType};
+use super::plane::{interpolate_along, measure_distance, measure_length, measure_turn};
+use super::search::{Leg, Path};
+
+/// Directions are measured over this distance, which evens out kerbs and mapping noise.
+const HEADING_DISTANCE_M: f64 = 12.0;
+/// Turns that follow each other within this distance are one maneuver, as at a street crossing.
+const MERGE_GAP_M: f64 = 15.0;
+const MAX_MERGED_SPAN_M: f64 = 40.0;
+/// A turn this close to either end of the path comes from snapping.
+const END_MARGIN_M: f64 = 4.0;
+
+const MIN_FORK_DEG: f64 = 15.0;
+const MIN_TURN_DEG: f64 = 35.0;
+const MAX_SLIGHT_DEG: f64 = 50.0;
+const MAX_REGULAR_DEG: f64 = 130.0;
+const MAX_SHARP_DEG: f64 = 165.0;
+/// A street that keeps its name and has no straighter branch may bend this much unannounced.
+const MAX_BEND_DEG: f64 = 65.0;
+
+/// A street's name is looked up this far after the turn, beyond a crossing.
+const NAME_LOOKAHEAD_M: f64 = 25.0;
+const MAX_SIDEWALK_OFFSET_M: f64 = 25.0;
+const MAX_SIDEWALK_SKEW_DEG: f64 = 25.0;
+
+/// Consecutive legs at whose starts the pedestrian has to choose, announced as one maneuver.
+struct Decision {
+    first_leg: usize,
+    last_leg: usize,
+    is_fork: bool,
+}
+
+struct Describer<'a> {
+    graph: &'a Graph,
+    path: &'a Path,
+    /// The distance from the start of the path to the start of each leg, then the total.
+    offsets_m: Vec<f64>,
+}
+
+/// Returns the departure and the turns of `path`. A `route_index` counts from the point before
+/// the path, which is where the walk starts.
+pub fn list_maneuvers(graph: &Graph, path: &Path) -> Vec<Maneuver> {
+    let describer = Describer::new(graph, path);
+    let turns: Vec<_> = describer
+        .list_decisions()
+        .into_iter()
+        .filter_map(|decision| Some((describer.classify(&decision)?, decision)))
+        .collect();
+    let find_name = |leg_index, next_turn_index: usize| {
+        let end_leg = turns
+            .get(next_turn_index)
+            .map_or(path.legs.len(), |(_, next)| next.first_leg);
+        describer
+            .find_street_name(leg_index, end_leg)
+            .map(|name_id| graph.get_name(name_id).to_owned())
+    };
+    let mut maneuvers = vec![Maneuver {
+        route_index: 0,
+        maneuver_type: ManeuverType::Depart,
+        street_name: find_name(0, 0),
+    }];
+    maneuvers.extend(
+        turns
+            .iter()
+            .enumerate()
+            .map(|(index, (maneuver_type, decision))| Maneuver {
+                route_index: path.legs[decision.first_leg].point_index + 1,
+                maneuver_type: *maneuver_type,
+                street_name: find_name(decision.last_leg, index + 1),
+            }),
+    );
+    maneuvers
+}
+
+impl<'a> Describer<'a> {
+    fn new(graph: &'a Graph, path: &'a Path) -> Self {
+        let mut offsets_m = vec![0.0];
+        for (index, leg) in path.legs.iter().enumerate() {
+            let last_index = path
+                .legs
+                .get(index + 1)
+                .map_or(path.points.len() - 1, |next| next.point_index);
+            offsets_m.push(
+                offsets_m[index] + measure_length(&path.points[leg.point_index..=last_index]),
+            );
+        }
+        Self {
+            graph,
+            path,
+            offsets_m,
+        }
+    }
+
+    fn list_decisions(&self) -> Vec<Decision> {
+        let total_m = self.offsets_m[self.path.legs.len()];
+        let mut decisions: Vec<Decision> = Vec::new();
+        for leg_index in 1..self.path.legs.len() {
+            let offset_m = self.offsets_m[leg_index];
+            if offset_m < END_MARGIN_M || offset_m > total_m - END_MARGIN_M {
+                continue;
+            }
+            let Some(decision) = self.find_decision(leg_index) else {
+                continue;
+            };
+            match decisions.last_mut() {
+                Some(previous)
+                    if offset_m - self.offsets_m[previous.last_leg] < MERGE_GAP_M
+                        && offset_m - self.offsets_m[previous.first_leg] < MAX_MERGED_SPAN_M =>
+                {
+                    previous.last_leg = leg_index;
+                    previous.is_fork |= decision.is_fork;
+                }
+                _ => decisions.push(decision),
+            }
+        }
+        decisions
+    }
+
+    /// Returns `None` where the path only bends, or the way ahead is obvious.
+    fn find_decision(&self, leg_index: usize) -> Option<Decision> {
+        let (previous, leg) = (&self.path.legs[leg_index - 1], &self.path.legs[leg_index]);
+        let incoming = self.get_incoming(leg);
+        let turn_deg = measure_turn(incoming, self.get_outgoing(leg)).abs();
+        if turn_deg < MIN_FORK_DEG {
+            return None;
+        }
+        let straightest_branch_deg = self
+            .list_branches(previous, leg)
+            .map(|branch| measure_turn(incoming, branch).abs())
+            .min_by(f64::total_cmp);
+        let is_same_street = previous.name_id == leg.name_id;
+        let is_fork = straightest_branch_deg.is_some_and(|branch_deg| {
+            let is_unnamed_or_changing = leg.name_id.is_none() || !is_same_street;
+            branch_deg < turn_deg || (is_unnamed_or_changing && branch_deg < MIN_TURN_DEG)
+        });
+        let min_turn_deg = match straightest_branch_deg {
+            _ if is_fork => MIN_FORK_DEG,
+            // An open square has no edge to follow.
+            _ if leg.profile.kind.is_area() || !is_same_street => MIN_TURN_DEG,
+            Some(_) => MAX_BEND_DEG,
+            None => return None,
+        };
+        (turn_deg >= min_turn_deg).then_some(Decision {
+            first_leg: leg_index,
+            last_leg: leg_index,
+            is_fork,
+        })
+    }
+
+    /// Returns the directions of the ways that the path does not take at the start of `leg`.
+    fn list_branches(&self, previous: &Leg, leg: &Leg) -> impl Iterator<Item = Coord> {
+        let links = leg.vertex_id.map_or(&[][..], |id| self.graph.get_links(id));
+        let origin = self.path.points[leg.point_index];
+        let is_taken = move |edge_id| [previous.edge_id, leg.edge_id].contains(&Some(edge_id));
+        links
+            .iter()
+            .filter(move |link| !is_taken(link.edge_id))
+            .filter_map(move |link| {
+                let edge = self.graph.get_edge(link.edge_id);
+                let points = self.graph.get_points(edge);
+                let ahead = match edge.end == link.target {
+                    _ if edge.profile.kind.is_area() => return None,
+                    true => interpolate_along(origin, points, HEADING_DISTANCE_M),
+                    false => interpolate_along(origin, points.iter().rev(), HEADING_DISTANCE_M),
+                };
+                Some(ahead - origin)
+            })
+    }
+
+    /// Returns `None` when the turns of a decision cancel out.
+    fn classify(&self, decision: &Decision) -> Option<ManeuverType> {
+        let legs = &self.path.legs;
+        let turn_deg = measure_turn(
+            self.get_incoming(&legs[decision.first_leg]),
+            self.get_outgoing(&legs[decision.last_leg]),
+        );
+        let is_single_fork = decision.is_fork && decision.first_leg == decision.last_leg;
+        let [left, right] = match turn_deg.abs() {
+            angle if angle < MIN_TURN_DEG && !is_single_fork => return None,
+            angle if angle < MAX_SLIGHT_DEG => {
+                [ManeuverType::SlightLeft, ManeuverType::SlightRight]
+            }
+            angle if angle < MAX_REGULAR_DEG => [ManeuverType::Left, ManeuverType::Right],
+            angle if angle < MAX_SHARP_DEG => [ManeuverType::SharpLeft, ManeuverType::SharpRight],
+            _ => [ManeuverType::UTurn; 2],
+        };
+        Some(if turn_deg < 0.0 { left } else { right })
+    }
+
+    fn get_incoming(&self, leg: &Leg) -> Coord {
+        let origin = self.path.points[leg.point_index];
+        origin
+            - interpolate_along(
+                origin,
+                self.path.points[..leg.point_index].iter().rev(),
+                HEADING_DISTANCE_M,
+            )
+    }
+
+    fn get_outgoing(&self, leg: &Leg) -> Coord {
+        let origin = self.path.points[leg.point_index];
+        interpolate_along(
+            origin,
+            &self.path.points[leg.point_index..],
+            HEADING_DISTANCE_M,
+        ) - origin
+    }
+
+    /// Returns the first name among the legs shortly after the start of `first_leg`.
+    fn find_street_name(&self, first_leg: usize, end_leg: usize) -> Option<NameId> {
+        let limit_m = self.offsets_m[first_leg] + NAME_LOOKAHEAD_M;
+        (first_leg..end_leg)
+            .take_while(|&index| self.offsets_m[index] <= limit_m)
+            .find_map(|index| {
+                let leg = &self.path.legs[index];
+                let length_m = self.offsets_m[index + 1] - self.offsets_m[index];
+                // A short stub of the street being left must not name the next one.
+                let is_stub = length_m < END_MARGIN_M && index + 1 < end_leg;
+                match leg.name_id {
+                    _ if is_stub => None,
+                    None if leg.profile.kind == WayKind::Sidewalk => {
+                        self.find_parallel_street(leg, length_m)
+                    }
+                    name_id => name_id,
+                }
+            })
+    }
+
+    fn find_parallel_street(&self, leg: &Leg, length_m: f64) -> Option<NameId> {
+        let points = &self.path.points[leg.point_index..];
+        let end = interpolate_along(points[0], points, length_m.min(2.0 * NAME_LOOKAHEAD_M));
+        let middle = interpolate_along(points[0], points, measure_distance(points[0], end) / 2.0);
+        self.graph
+            .segments
+            .nearest_neighbor_iter_with_distance_2(middle)
+            .take_while(|&(_, distance_2)| distance_2 <= MAX_SIDEWALK_OFFSET_M.powi(2))
+            .find_map(|(segment, _)| {
+                let edge = self.graph.get_edge(segment.data.0);
+                let name_id = edge.name_id.filter(|_| edge.profile.kind.is_road())?;
+                let skew_deg =
+                    measure_turn(end - points[0], segment.geom().to - segment.geom().from).abs();
+                (skew_deg.min(180.0 - skew_deg) <= MAX_SIDEWALK_SKEW_DEG).then_some(name_id)
+            })
+    }
+}
