@@ -8,6 +8,11 @@ export const common = {
   openSettings: 'Open Settings',
   retry: 'Try again',
   settingsNotSaved: 'Couldn’t save this setting. Free up some space on your phone.',
+  backgroundService: {
+    title: 'Yonder is running',
+    description: 'Guidance and audio tours continue with the screen locked.',
+    channel: 'Guidance and audio tour controls',
+  },
   distance: {
     m: '{{value}} m',
     km: '{{value}} km',

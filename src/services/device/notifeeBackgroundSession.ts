@@ -1,0 +1,142 @@
+import type * as Notifee from '@notifee/react-native';
+import {i18n} from '../../assets/strings/i18n';
+import {palette} from '../../assets/theme/tokens';
+import type {
+  ActivityNotification,
+  BackgroundActivity,
+  BackgroundSession,
+} from './backgroundSession';
+import {
+  type BackgroundActionsLibrary,
+  createForegroundService,
+  NOTIFICATION_ICON,
+  type ServiceType,
+} from './foregroundService';
+
+const CHANNEL_ID = 'controls';
+
+/** Narration omits `location`, with which Android refuses a service that lacks the permission. */
+const SERVICE_TYPES: Record<BackgroundActivity, ServiceType[]> = {
+  guidance: ['location', 'mediaPlayback'],
+  narration: ['mediaPlayback'],
+};
+
+interface NotifeeBackgroundSessionOptions {
+  backgroundActions: BackgroundActionsLibrary;
+  notifee: Pick<
+    typeof Notifee,
+    'default' | 'AndroidImportance' | 'AndroidVisibility' | 'EventType'
+  >;
+}
+
+/** Call it while the entry point loads: notifee needs its background handler from the start. */
+export function createNotifeeBackgroundSession({
+  backgroundActions,
+  notifee: {default: notifee, AndroidImportance, AndroidVisibility, EventType},
+}: NotifeeBackgroundSessionOptions): BackgroundSession {
+  const service = createForegroundService(backgroundActions);
+  const activities = new Map<string, ActivityNotification & {types: ServiceType[]}>();
+  let serviceQueue = Promise.resolve();
+  let notificationQueue = Promise.resolve();
+  let setup: Promise<unknown> | undefined;
+
+  async function handleEvent({type, detail}: Notifee.Event): Promise<void> {
+    const id = detail.notification?.id;
+    if (type !== EventType.ACTION_PRESS || !id) {
+      return;
+    }
+    const activity = activities.get(id);
+    if (activity) {
+      activity.controls[Number(detail.pressAction?.id)]?.onPress();
+    } else {
+      // The notification has outlived the process that posted it.
+      await notifee.cancelNotification(id);
+    }
+  }
+
+  /** iOS takes a notification's buttons from its category. */
+  function buildCategories(): Notifee.IOSNotificationCategory[] {
+    return [...activities].map(([id, {controls}]) => ({
+      id,
+      actions: controls.map(({label}, index) => ({id: String(index), title: label})),
+    }));
+  }
+
+  function buildNotification(
+    id: string,
+    {title, body, controls}: ActivityNotification,
+  ): Notifee.Notification {
+    return {
+      id,
+      title,
+      body,
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: NOTIFICATION_ICON,
+        color: palette.teal,
+        visibility: AndroidVisibility.PUBLIC,
+        ongoing: true,
+        autoCancel: false,
+        onlyAlertOnce: true,
+        pressAction: {id: 'default'},
+        actions: controls.map(({label}, index) => ({
+          title: label,
+          pressAction: {id: String(index)},
+        })),
+      },
+      ios: {
+        categoryId: id,
+        interruptionLevel: 'passive',
+        foregroundPresentationOptions: {banner: false, list: true, sound: false, badge: false},
+      },
+    };
+  }
+
+  async function syncNotification(id: BackgroundActivity): Promise<void> {
+    setup ??= Promise.allSettled([
+      notifee.createChannel({
+        id: CHANNEL_ID,
+        name: i18n.t('common.backgroundService.channel'),
+        importance: AndroidImportance.LOW,
+      }),
+      notifee.requestPermission({alert: true, badge: false, sound: false, carPlay: false}),
+    ]);
+    await setup;
+    await notifee.setNotificationCategories(buildCategories());
+    const activity = activities.get(id);
+    await (activity
+      ? notifee.displayNotification(buildNotification(id, activity))
+      : notifee.cancelNotification(id));
+  }
+
+  function syncService(): Promise<void> {
+    const types = [...activities.values()].flatMap(activity => activity.types);
+    return service.requireTypes([...new Set(types)]);
+  }
+
+  /**
+   * The service starts before the permission prompt covers the app, and never waits for its answer.
+   * After a failure the activity still works on screen, and the next change tries again.
+   */
+  function scheduleSync(id: BackgroundActivity): void {
+    serviceQueue = serviceQueue.then(syncService).catch(() => undefined);
+    notificationQueue = Promise.all([serviceQueue, notificationQueue])
+      .then(() => syncNotification(id))
+      .catch(() => undefined);
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+
+  return {
+    showActivity(id, notification) {
+      activities.set(id, {...notification, types: SERVICE_TYPES[id]});
+      scheduleSync(id);
+    },
+    endActivity(id) {
+      if (activities.delete(id)) {
+        scheduleSync(id);
+      }
+    },
+  };
+}
