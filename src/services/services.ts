@@ -7,6 +7,7 @@ import type {Haptics} from './device/haptics';
 import type {IntroModel} from './device/introModel';
 import type {KeepAwake} from './device/keepAwake';
 import type {Location} from './device/location';
+import type {TileMap} from './device/map';
 import type {Network} from './device/network';
 import type {Permissions} from './device/permissions';
 import type {Speech} from './device/speech';
@@ -32,5 +33,7 @@ export interface Services {
   permissions: Permissions;
   speech: Speech;
   sqlite: Sqlite;
+  /** Absent on Android builds without a Google Maps key. */
+  TileMap?: TileMap;
   WebView: ComponentType<WebViewProps>;
 }
