@@ -13,8 +13,8 @@ CREATE TABLE extracts (
     id integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
     -- West, south, east and north as the file declares them; null if it declares none.
     bounds double precision[],
-    -- Subtracted from the file's negative ids when another file already uses them.
-    negative_id_offset bigint NOT NULL DEFAULT 0,
+    -- Subtracted from the file's negative ids to make them unique; null if it has none.
+    negative_id_offset bigint,
     is_on_demand boolean NOT NULL,
     imported_at timestamptz NOT NULL DEFAULT now()
 );
@@ -51,6 +51,8 @@ CREATE TABLE places (
     notability integer NOT NULL,
     -- The OpenStreetMap tags of the object and of its merged duplicates, without `name:*`.
     tags jsonb NOT NULL,
+    -- The duplicates that this row stands for.
+    merged_ids text[] NOT NULL DEFAULT '{}',
     -- The extract lacked some of the object's nodes or members.
     is_clipped boolean NOT NULL,
     fetched_at timestamptz NOT NULL DEFAULT now()

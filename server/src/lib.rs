@@ -11,6 +11,7 @@ pub mod jobs;
 pub mod logging;
 pub mod osm;
 pub mod places;
+pub mod projection;
 pub mod routing;
 pub mod server;
 pub mod sources;

@@ -1,7 +1,7 @@
 use std::{error::Error, path::PathBuf, process::ExitCode};
 
 use clap::{Parser, Subcommand};
-use yonder_server::{config::Config, database, http, logging, server};
+use yonder_server::{config::Config, database, http, import, logging, server};
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -48,7 +48,13 @@ fn run_command(command: Command) -> Result<(), Box<dyn Error>> {
         match command {
             Command::Serve => server::serve_until_signal(config).await?,
             Command::Migrate => database::open_pool(&config.database).await?.close().await,
-            Command::Import { extract } => return Err(format!("cannot import {extract}").into()),
+            Command::Import { extract } => {
+                let pool = database::open_pool(&config.database).await?;
+                let summary =
+                    import::import_file(&pool, extract.as_ref(), &import::create_progress_bar())
+                        .await?;
+                println!("{summary}");
+            }
             Command::ImportSources { file } => {
                 return Err(format!("cannot import {}", file.display()).into());
             }

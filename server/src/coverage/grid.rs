@@ -1,10 +1,15 @@
 //! The fixed grid on which coverage is recorded.
 
 use geo::Coord;
+use serde::{Deserialize, Serialize};
+
+use crate::osm::Bounds;
+use crate::projection::METERS_PER_DEGREE;
 
 const CELLS_PER_DEGREE: i32 = 100;
 const COLUMN_COUNT: i32 = 360 * CELLS_PER_DEGREE;
 const ROW_COUNT: i32 = 180 * CELLS_PER_DEGREE;
+const CELLS_PER_TILE_SIDE: i32 = 2;
 
 /// A cell of 0.01° by 0.01°, counted from longitude -180° and latitude -90°.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Hash)]
@@ -28,8 +33,48 @@ impl Cell {
         }
     }
 
+    /// The `x` and the `y` of `cells`, as two arrays for SQL.
+    pub fn split_coordinates(cells: impl IntoIterator<Item = Self>) -> (Vec<i32>, Vec<i32>) {
+        cells.into_iter().map(|cell| (cell.x, cell.y)).unzip()
+    }
+
+    pub fn compute_area_km2(self) -> f64 {
+        let side_km = METERS_PER_DEGREE / f64::from(CELLS_PER_DEGREE) / 1000.0;
+        side_km * side_km * to_degrees(self.y - ROW_COUNT / 2).to_radians().cos()
+    }
+
     /// This cell and the eight around it.
     pub fn list_neighborhood(self) -> impl Iterator<Item = Self> {
         (-1..=1).flat_map(move |dx| (-1..=1).map(move |dy| Self::new(self.x + dx, self.y + dy)))
     }
+}
+
+/// The unit of on-demand fetching: two cells by two, about 2.2 km from south to north.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Serialize, Deserialize)]
+pub struct Tile {
+    pub x: i32,
+    pub y: i32,
+}
+
+impl Tile {
+    pub fn list_cells(self) -> impl Iterator<Item = Cell> {
+        let (x, y) = (self.x * CELLS_PER_TILE_SIDE, self.y * CELLS_PER_TILE_SIDE);
+        (0..CELLS_PER_TILE_SIDE)
+            .flat_map(move |dx| (0..CELLS_PER_TILE_SIDE).map(move |dy| Cell::new(x + dx, y + dy)))
+    }
+
+    pub fn get_bounds(self) -> Bounds {
+        let x = self.x * CELLS_PER_TILE_SIDE - COLUMN_COUNT / 2;
+        let y = self.y * CELLS_PER_TILE_SIDE - ROW_COUNT / 2;
+        Bounds {
+            west: to_degrees(x),
+            south: to_degrees(y),
+            east: to_degrees(x + CELLS_PER_TILE_SIDE),
+            north: to_degrees(y + CELLS_PER_TILE_SIDE),
+        }
+    }
+}
+
+fn to_degrees(cell_count: i32) -> f64 {
+    f64::from(cell_count) / f64::from(CELLS_PER_DEGREE)
 }

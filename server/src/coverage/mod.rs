@@ -5,7 +5,7 @@ mod grid;
 use geo::Coord;
 use sqlx::PgPool;
 
-pub use grid::Cell;
+pub use grid::{Cell, Tile};
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum CoverageStatus {

@@ -78,6 +78,13 @@ impl ImportScope {
         ElementId { id, ..element }.to_string()
     }
 
+    pub fn build_key(&self, element: ElementId, is_clipped: bool) -> RowKey {
+        RowKey {
+            id: self.format_id(element),
+            is_clipped,
+        }
+    }
+
     /// Deletes the rows of `table` that are gone or that `keys` replace. The caller then inserts
     /// all its rows except those whose ids are returned.
     pub async fn delete_outdated_rows(

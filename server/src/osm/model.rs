@@ -1,6 +1,7 @@
 //! Nodes, ways and relations, independent of the file format.
 
 use std::fmt;
+use std::str::FromStr;
 
 use geo::Coord;
 use rayon::slice::ParallelSliceMut;
@@ -44,7 +45,33 @@ pub struct Bounds {
     pub north: f64,
 }
 
+impl From<Coord> for Bounds {
+    fn from(coord: Coord) -> Self {
+        Self {
+            west: coord.x,
+            south: coord.y,
+            east: coord.x,
+            north: coord.y,
+        }
+    }
+}
+
 impl Bounds {
+    /// Some tools declare the whole world when they know no bounds.
+    pub fn is_global(&self) -> bool {
+        self.east - self.west >= 359.0 && self.north - self.south >= 170.0
+    }
+
+    #[must_use]
+    pub fn union(self, other: Self) -> Self {
+        Self {
+            west: self.west.min(other.west),
+            south: self.south.min(other.south),
+            east: self.east.max(other.east),
+            north: self.north.max(other.north),
+        }
+    }
+
     pub fn contains(&self, coord: Coord) -> bool {
         let contains_longitude = if self.west <= self.east {
             (self.west..=self.east).contains(&coord.x)
@@ -62,6 +89,19 @@ pub enum ElementType {
     Relation,
 }
 
+impl FromStr for ElementType {
+    type Err = ();
+
+    fn from_str(name: &str) -> Result<Self, Self::Err> {
+        match name {
+            "node" => Ok(Self::Node),
+            "way" => Ok(Self::Way),
+            "relation" => Ok(Self::Relation),
+            _ => Err(()),
+        }
+    }
+}
+
 /// Displays as a place id, such as `osm:w123`.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash)]
 pub struct ElementId {
@@ -77,6 +117,12 @@ impl fmt::Display for ElementId {
             ElementType::Relation => 'r',
         };
         write!(formatter, "osm:{prefix}{}", self.id)
+    }
+}
+
+impl ElementId {
+    pub fn new(element_type: ElementType, id: i64) -> Self {
+        Self { element_type, id }
     }
 }
 
@@ -182,6 +228,16 @@ impl OsmData {
 
     pub fn relations(&self) -> &[Relation] {
         &self.0.relations
+    }
+
+    /// Whether the data has objects that were drawn in an editor and never uploaded.
+    pub fn has_negative_ids(&self) -> bool {
+        self.nodes().first().is_some_and(|node| node.id < 0)
+            || self.ways().first().is_some_and(|way| way.id < 0)
+            || self
+                .relations()
+                .first()
+                .is_some_and(|relation| relation.id < 0)
     }
 
     /// The index of a node in [`Self::nodes`].

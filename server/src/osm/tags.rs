@@ -33,9 +33,10 @@ impl Tags {
         self.get(key).is_some_and(|value| value != "no")
     }
 
-    /// Whether the value of `key` is one of `values`.
+    /// Whether the value of `key`, or an item of its `;`-separated list, is one of `values`.
     pub fn has_value(&self, key: &str, values: &[&str]) -> bool {
-        self.get(key).is_some_and(|value| values.contains(&value))
+        self.get(key)
+            .is_some_and(|list| list.split(';').any(|value| values.contains(&value.trim())))
     }
 
     pub fn is_empty(&self) -> bool {

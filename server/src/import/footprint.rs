@@ -1,0 +1,132 @@
+//! Turns a mapped shape into the simplified, valid polygons that the API serves.
+
+use std::cmp::Reverse;
+
+use geo::algorithm::buffer::{BufferStyle, LineCap, LineJoin};
+use geo::{
+    Area, BooleanOps, BoundingRect, Buffer, Centroid, Contains, Coord, Geometry, InteriorPoint,
+    MapCoords, MultiLineString, MultiPolygon, Polygon, Simplify, Validation, unary_union,
+};
+
+use crate::osm::{Shape, normalize_longitude};
+use crate::projection::Projection;
+
+pub const SIMPLIFICATION_TOLERANCE_M: f64 = 1.0;
+/// The tolerance for a statue's plinth is less than a metre, and for a national park more.
+const SMALL_SHAPE_TOLERANCE_RATIO: f64 = 1.0 / 25.0;
+const LARGE_SHAPE_TOLERANCE_RATIO: f64 = 1.0 / 2000.0;
+const MIN_POLYGON_AREA_M2: f64 = 0.1;
+
+pub struct Footprint {
+    /// `None` for a node, and for an outline that encloses nothing.
+    pub polygons: Option<MultiPolygon>,
+    pub center: Coord,
+    pub area_m2: f64,
+}
+
+pub fn build_footprint(shape: &Shape, line_width_m: f64) -> Footprint {
+    let origin = get_first_coord(shape);
+    let projection = Projection::new(origin);
+    let mut polygons = match project_shape(shape, &projection) {
+        Geometry::MultiLineString(lines) => simplify_polygons(&widen_lines(&lines, line_width_m)),
+        Geometry::MultiPolygon(polygons) => simplify_polygons(&polygons),
+        _ => Vec::new(),
+    };
+    polygons.retain(|polygon| polygon.unsigned_area() >= MIN_POLYGON_AREA_M2);
+    polygons.sort_by_cached_key(|polygon| Reverse(polygon.unsigned_area().to_bits()));
+
+    let Some(center) = polygons.first().and_then(find_center) else {
+        return Footprint {
+            polygons: None,
+            center: normalize_longitude(origin),
+            area_m2: 0.0,
+        };
+    };
+    let polygons = MultiPolygon(polygons);
+    Footprint {
+        center: projection.unproject(center),
+        area_m2: polygons.unsigned_area(),
+        polygons: Some(polygons.map_coords(|coord| projection.unproject(coord))),
+    }
+}
+
+pub fn project_shape(shape: &Shape, projection: &Projection) -> Geometry {
+    let project = |coord| projection.project(coord);
+    match shape {
+        Shape::Point(point) => point.map_coords(project).into(),
+        Shape::Line(lines) => lines.map_coords(project).into(),
+        Shape::Area(polygons) => polygons.map_coords(project).into(),
+    }
+}
+
+/// Joins shapes that may overlap into one area. Lines become strips of `line_width_m`.
+pub fn unite_shapes(shapes: &[Shape], line_width_m: f64) -> Option<MultiPolygon> {
+    let origin = get_first_coord(shapes.first()?);
+    let projection = Projection::new(origin);
+    let parts: Vec<MultiPolygon> = shapes
+        .iter()
+        .filter_map(|shape| match project_shape(shape, &projection) {
+            Geometry::MultiLineString(lines) => Some(widen_lines(&lines, line_width_m)),
+            Geometry::MultiPolygon(polygons) => Some(repair_polygons(&polygons)),
+            _ => None,
+        })
+        .collect();
+    let union = unary_union(&parts)
+        .map_coords(|coord| crate::osm::unwrap_longitude(projection.unproject(coord), origin.x));
+    (!union.0.is_empty()).then_some(union)
+}
+
+fn get_first_coord(shape: &Shape) -> Coord {
+    let coord = match shape {
+        Shape::Point(point) => Some(&point.0),
+        Shape::Line(lines) => lines.iter().flatten().next(),
+        Shape::Area(polygons) => polygons.iter().flat_map(Polygon::exterior).next(),
+    };
+    coord.copied().unwrap_or_default()
+}
+
+fn widen_lines(lines: &MultiLineString, width_m: f64) -> MultiPolygon {
+    let style = BufferStyle::new(width_m / 2.0)
+        .line_cap(LineCap::Square)
+        .line_join(LineJoin::Bevel);
+    lines.buffer_with_style(style)
+}
+
+fn simplify_polygons(polygons: &MultiPolygon) -> Vec<Polygon> {
+    let simplified: MultiPolygon = polygons
+        .iter()
+        .map(|polygon| polygon.simplify(choose_tolerance_m(polygon)))
+        .collect();
+    // The validity check is quadratic, and the repair is not.
+    let is_small_and_valid = matches!(&simplified.0[..],
+        [polygon] if polygon.exterior().0.len() < 50 && polygon.is_valid());
+    if is_small_and_valid {
+        simplified.0
+    } else {
+        repair_polygons(&simplified).0
+    }
+}
+
+fn choose_tolerance_m(polygon: &Polygon) -> f64 {
+    let size_m = polygon
+        .bounding_rect()
+        .map_or(0.0, |rect| rect.width().min(rect.height()));
+    let is_strip = polygon.unsigned_area() < size_m * size_m / 10.0;
+    let tolerance_m = (size_m * SMALL_SHAPE_TOLERANCE_RATIO).min(SIMPLIFICATION_TOLERANCE_M);
+    if is_strip {
+        tolerance_m
+    } else {
+        tolerance_m.max(size_m * LARGE_SHAPE_TOLERANCE_RATIO)
+    }
+}
+
+/// Resolves self-intersections by the even-odd rule.
+fn repair_polygons(polygons: &MultiPolygon) -> MultiPolygon {
+    polygons.union(&MultiPolygon::empty())
+}
+
+/// The centroid, unless a courtyard or a concave outline puts it outside.
+fn find_center(polygon: &Polygon) -> Option<Coord> {
+    let centroid = polygon.centroid().filter(|point| polygon.contains(point));
+    Some(centroid.or_else(|| polygon.interior_point())?.0)
+}
