@@ -4,6 +4,7 @@ import {loadLaunchState} from '../redux/actions/launchActions';
 import {refreshPermissions} from '../redux/actions/permissionActions';
 import {useAppDispatch} from '../redux/hooks';
 import {useEntitlementSync} from './useEntitlementSync';
+import {useStoredContent} from './useStoredContent';
 
 /** Runs the app-wide work of launch and resume. Returns true once the first screen can render. */
 export function useAppLifecycle(): boolean {
@@ -24,6 +25,7 @@ export function useAppLifecycle(): boolean {
   }, [dispatch]);
 
   useEntitlementSync(isReady);
+  useStoredContent();
 
   return isReady;
 }

@@ -1,6 +1,7 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StatusBar} from 'react-native';
+import {Snackbar} from '../components/common/Snackbar';
 import {useAppLifecycle} from '../hooks/useAppLifecycle';
 import {useTheme} from '../hooks/useTheme';
 import {RootStack} from './RootStack';
@@ -16,6 +17,7 @@ export function AppShell(): ReactElement | null {
     <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme}>
       <StatusBar barStyle="light-content" />
       <RootStack />
+      <Snackbar />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,8 @@
 import {combineSlices} from '@reduxjs/toolkit';
+import {downloadSlice} from './slices/downloadSlice';
 import {entitlementSlice} from './slices/entitlementSlice';
 import {headingCorrectionSlice} from './slices/headingCorrectionSlice';
+import {historySlice} from './slices/historySlice';
 import {noticeSlice} from './slices/noticeSlice';
 import {permissionsSlice} from './slices/permissionsSlice';
 import {placesSlice} from './slices/placesSlice';
@@ -8,8 +10,10 @@ import {positionSlice} from './slices/positionSlice';
 import {settingsSlice} from './slices/settingsSlice';
 
 export const rootReducer = combineSlices(
+  downloadSlice,
   entitlementSlice,
   headingCorrectionSlice,
+  historySlice,
   noticeSlice,
   permissionsSlice,
   placesSlice,

@@ -5,12 +5,19 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import {SurroundingsLoader} from '../services/areas/SurroundingsLoader';
 import type {Services} from '../services/services';
+import {CacheDatabase} from '../services/storage/CacheDatabase';
+import {HistoryDatabase} from '../services/storage/HistoryDatabase';
 import {rootReducer, type RootState} from './rootReducer';
 
 /** The third argument of every thunk: the services, and the objects that the app builds on them. */
 export interface ThunkContext {
   services: Services;
+  cache: CacheDatabase;
+  history: HistoryDatabase;
+  /** Centred on the user. */
+  surroundings: SurroundingsLoader;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
@@ -18,8 +25,12 @@ export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
 export function createAppStore(services: Services): AppStore {
+  const cache = new CacheDatabase(services.sqlite);
   const context: ThunkContext = {
     services,
+    cache,
+    history: new HistoryDatabase(services.sqlite),
+    surroundings: new SurroundingsLoader(services, cache),
   };
   return configureStore({
     reducer: rootReducer,

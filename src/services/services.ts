@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {Api} from './api/api';
 import type {BackgroundSession} from './device/backgroundSession';
 import type {Billing} from './device/billing';
 import type {Camera} from './device/camera';
@@ -17,6 +18,7 @@ import type {Sqlite} from './storage/sqlite';
 
 /** Every outside dependency. An entry point builds one and passes it to `App`. */
 export interface Services {
+  api: Api;
   backgroundSession: BackgroundSession;
   billing: Billing;
   camera: Camera;

@@ -1,8 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {HistoryEntry} from '../../models/history';
 
 /** A short message that the snackbar shows over any screen. */
 export interface Notice {
   message: string;
+  /** Adds an Undo action that restores this entry. */
+  deletedEntry?: HistoryEntry;
 }
 
 export const noticeSlice = createSlice({

@@ -1,9 +1,10 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {AreaStatus} from '../../models/area';
 import type {Building, Place} from '../../models/place';
 
-/** `ready` means that the places around the user are known, from the server or the cache. */
-export type PlacesStatus = 'loading' | 'ready' | 'areaLoading' | 'areaNotCovered' | 'offline';
+export type PlacesStatus = AreaStatus;
 
+/** What surrounds the user. The arrays are unsorted, and an unchanged item keeps its identity. */
 interface PlacesState {
   status: PlacesStatus;
   places: readonly Place[];
@@ -15,7 +16,9 @@ const initialState: PlacesState = {status: 'loading', places: [], buildings: []}
 export const placesSlice = createSlice({
   name: 'places',
   initialState,
-  reducers: {},
+  reducers: {
+    surroundingsChanged: (_state: PlacesState, {payload}: PayloadAction<PlacesState>) => payload,
+  },
   selectors: {
     selectPlacesStatus: state => state.status,
     selectPlaces: state => state.places,
@@ -23,4 +26,5 @@ export const placesSlice = createSlice({
   },
 });
 
+export const {surroundingsChanged} = placesSlice.actions;
 export const {selectPlacesStatus, selectPlaces, selectBuildings} = placesSlice.selectors;

@@ -9,6 +9,7 @@ import {nearby} from './nearby';
 import {onboarding} from './onboarding';
 import {place} from './place';
 import {settings} from './settings';
+import {storage} from './storage';
 import {unlock} from './unlock';
 
 export const en = {
@@ -23,5 +24,6 @@ export const en = {
   onboarding,
   place,
   settings,
+  storage,
   unlock,
 };
