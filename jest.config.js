@@ -1,5 +1,8 @@
-const createPlatformProject = platform => ({
-  displayName: platform,
+const createProject = ({displayName, platform = 'ios', directories, globalSetup}) => ({
+  displayName,
+  testMatch: directories.map(directory => `<rootDir>/test/${directory}/**/*.test.ts?(x)`),
+  globalSetup: globalSetup && `<rootDir>/test/support/jest/${globalSetup}.js`,
+  globalTeardown: '<rootDir>/test/support/jest/stopServers.js',
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/dev'],
@@ -19,13 +22,9 @@ const createPlatformProject = platform => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    {
-      ...createPlatformProject('ios'),
-      testMatch: ['<rootDir>/test/{unit,screens,acceptance,reference}/**/*.test.ts?(x)'],
-    },
-    {
-      ...createPlatformProject('android'),
-      testMatch: ['<rootDir>/test/acceptance/**/*.test.ts?(x)'],
-    },
+    createProject({displayName: 'unit', directories: ['unit']}),
+    createProject({displayName: 'ios', directories: ['screens', 'acceptance'], globalSetup: 'startSeedServer'}),
+    createProject({displayName: 'android', platform: 'android', directories: ['acceptance'], globalSetup: 'startSeedServer'}),
+    createProject({displayName: 'reference', directories: ['reference'], globalSetup: 'startReferenceServer'}),
   ],
 };

@@ -1,0 +1,3 @@
+module.exports = async () => {
+  await Promise.all([globalThis.seedServer?.stop(), globalThis.referenceServer?.stop()]);
+};
