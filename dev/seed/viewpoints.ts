@@ -9,7 +9,12 @@ export interface Viewpoint extends Coordinate {
 const TOWN_FRAME = createLocalFrame({lat: 47.5, lon: -12.5});
 
 /** Builds a viewpoint from offsets to the north end of Saltmarket Square. */
-export function createViewpoint(eastM: number, northM: number, headingDeg: number, pitchDeg: number = 3): Viewpoint {
+export function createViewpoint(
+  eastM: number,
+  northM: number,
+  headingDeg: number,
+  pitchDeg: number = 3,
+): Viewpoint {
   return {...fromLocalPoint(TOWN_FRAME, {eastM, northM}), headingDeg, pitchDeg};
 }
 

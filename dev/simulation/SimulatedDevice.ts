@@ -70,7 +70,12 @@ export class SimulatedDevice {
   }
 
   /** Like `watchState`, with a repeat every `intervalMs`, as a hardware sensor reports at rest. */
-  startSensor(name: string, keys: (keyof DeviceState)[], intervalMs: number, onSample: (state: DeviceState) => void): Unsubscribe {
+  startSensor(
+    name: string,
+    keys: (keyof DeviceState)[],
+    intervalMs: number,
+    onSample: (state: DeviceState) => void,
+  ): Unsubscribe {
     this.activeSensors.push(name);
     const timer = setInterval(() => onSample(this.state), intervalMs);
     const stopWatching = this.watchState(keys, onSample);

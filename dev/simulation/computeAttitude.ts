@@ -16,7 +16,11 @@ function multiplyRotations(left: Attitude, right: Attitude): Attitude {
 }
 
 /** Returns the attitude of a phone whose rear camera has this direction. Roll is clockwise. */
-export function computeAttitude(magneticHeadingDeg: number, pitchDeg: number, rollDeg: number): Attitude {
+export function computeAttitude(
+  magneticHeadingDeg: number,
+  pitchDeg: number,
+  rollDeg: number,
+): Attitude {
   return [
     createRotation('z', -magneticHeadingDeg),
     createRotation('x', 90 + pitchDeg),

@@ -11,7 +11,10 @@ export function resolveReferencePath(relativePath) {
 }
 
 export function readJsonLines(path) {
-  return readFileSync(path, 'utf8').trim().split('\n').map(line => JSON.parse(line));
+  return readFileSync(path, 'utf8')
+    .trim()
+    .split('\n')
+    .map(line => JSON.parse(line));
 }
 
 /** Reports the suite as skipped when REFERENCE_DATA_DIR is not set. */

@@ -35,7 +35,11 @@ export function createTestDatabase() {
 }
 
 /** Starts the real server on a database of its own, after running `commands` against it. */
-export async function startTestServer({commands = SEED_COMMANDS, variables = {}, profile = 'dev'} = {}) {
+export async function startTestServer({
+  commands = SEED_COMMANDS,
+  variables = {},
+  profile = 'dev',
+} = {}) {
   const binaryPath = buildServer(profile);
   const database = createTestDatabase();
   const serverVariables = {...ISOLATED_VARIABLES, DATABASE_URL: database.url, ...variables};

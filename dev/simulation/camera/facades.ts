@@ -15,16 +15,31 @@ function listCentres(lengthM: number, spacingM: number): number[] {
 
 function listWindows(lengthM: number, heightM: number): Panel[] {
   return listCentres(lengthM, 4.5).flatMap(centreM =>
-    listCentres(heightM, 3.8).map((levelM): Panel => [centreM - 0.6, centreM + 0.6, levelM - 0.9, levelM + 0.9]),
+    listCentres(heightM, 3.8).map((levelM): Panel => [
+      centreM - 0.6,
+      centreM + 0.6,
+      levelM - 0.9,
+      levelM + 0.9,
+    ]),
   );
 }
 
 function listMerlons(lengthM: number, heightM: number): Panel[] {
-  return listCentres(lengthM, 4.5).map(centreM => [centreM - 1.3, centreM + 1.3, heightM - 0.2, heightM + 2]);
+  return listCentres(lengthM, 4.5).map(centreM => [
+    centreM - 1.3,
+    centreM + 1.3,
+    heightM - 0.2,
+    heightM + 2,
+  ]);
 }
 
 function listStripes(lengthM: number, heightM: number): Panel[] {
-  return [0.2, 0.5, 0.8].map(fraction => [0, lengthM, fraction * heightM, (fraction + 0.15) * heightM]);
+  return [0.2, 0.5, 0.8].map(fraction => [
+    0,
+    lengthM,
+    fraction * heightM,
+    (fraction + 0.15) * heightM,
+  ]);
 }
 
 export const FACADES = {

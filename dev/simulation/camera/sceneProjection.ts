@@ -34,7 +34,10 @@ function clipToNearPlane(vertices: CameraVertex[]): CameraVertex[] {
       return kept;
     }
     const fraction = (NEAR_PLANE_M - start[2]) / (end[2] - start[2]);
-    return [...kept, start.map((value, axis) => value + fraction * (end[axis] - value)) as CameraVertex];
+    return [
+      ...kept,
+      start.map((value, axis) => value + fraction * (end[axis] - value)) as CameraVertex,
+    ];
   });
 }
 

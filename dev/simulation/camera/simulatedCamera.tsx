@@ -27,14 +27,26 @@ function Backdrop({horizonY}: {horizonY: number}): ReactElement {
   return (
     <G>
       <Defs>
-        <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1="0" x2="0" y1={horizonY - 400} y2={horizonY + 400}>
+        <LinearGradient
+          id={gradientId}
+          gradientUnits="userSpaceOnUse"
+          x1="0"
+          x2="0"
+          y1={horizonY - 400}
+          y2={horizonY + 400}>
           <Stop offset="0" stopColor="#5E9FD8" />
           <Stop offset="0.5" stopColor="#DDEEF6" />
           <Stop offset="0.5" stopColor="#CDBF9F" />
           <Stop offset="1" stopColor="#A9987B" />
         </LinearGradient>
       </Defs>
-      <Rect x={-BACKDROP_EXTENT} y={-BACKDROP_EXTENT} width={2 * BACKDROP_EXTENT} height={2 * BACKDROP_EXTENT} fill={`url(#${gradientId})`} />
+      <Rect
+        x={-BACKDROP_EXTENT}
+        y={-BACKDROP_EXTENT}
+        width={2 * BACKDROP_EXTENT}
+        height={2 * BACKDROP_EXTENT}
+        fill={`url(#${gradientId})`}
+      />
     </G>
   );
 }
@@ -42,23 +54,38 @@ function Backdrop({horizonY}: {horizonY: number}): ReactElement {
 /** Draws the footprints that the app has loaded, in perspective from the device's true pose. */
 export function createSimulatedCamera(device: SimulatedDevice): Camera {
   function CameraView(): ReactElement {
-    const {lat, lon, headingDeg, pitchDeg, rollDeg} = useSyncExternalStore(device.subscribe, device.getState);
+    const {lat, lon, headingDeg, pitchDeg, rollDeg} = useSyncExternalStore(
+      device.subscribe,
+      device.getState,
+    );
     const {width, height} = useWindowDimensions();
     const places = useAppSelector(selectPlaces);
     const buildings = useAppSelector(selectBuildings);
-    const surfaces = useMemo(() => buildScene({lat, lon}, places, buildings), [lat, lon, places, buildings]);
+    const surfaces = useMemo(
+      () => buildScene({lat, lon}, places, buildings),
+      [lat, lon, places, buildings],
+    );
 
-    const focalLength = height / 2 / Math.tan((SIMULATED_FIELD_OF_VIEW_DEG / 2) * RADIANS_PER_DEGREE);
+    const focalLength =
+      height / 2 / Math.tan((SIMULATED_FIELD_OF_VIEW_DEG / 2) * RADIANS_PER_DEGREE);
     const camera = {headingDeg, pitchDeg, focalLength};
     return (
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`} preserveAspectRatio="xMidYMid slice">
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+          preserveAspectRatio="xMidYMid slice">
           <G transform={`rotate(${-rollDeg})`}>
             <Backdrop horizonY={focalLength * Math.tan(pitchDeg * RADIANS_PER_DEGREE)} />
             {surfaces.map(
               (surface, index) =>
                 isAhead(surface, camera) && (
-                  <Path key={index} fill={surface.color} d={surface.polygons.map(polygon => projectPolygon(polygon, camera)).join('')} />
+                  <Path
+                    key={index}
+                    fill={surface.color}
+                    d={surface.polygons.map(polygon => projectPolygon(polygon, camera)).join('')}
+                  />
                 ),
             )}
           </G>

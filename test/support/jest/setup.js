@@ -1,1 +1,13 @@
+const {configure} = require('@testing-library/react-native');
+const {AppState, Dimensions} = require('react-native');
+const {PHONE_METRICS} = require('../phoneMetrics');
+
 require('react-native-reanimated').setUpTests();
+
+const {width, height} = PHONE_METRICS.frame;
+const screenSize = {width, height, scale: 3, fontScale: 1};
+Dimensions.set({window: screenSize, screen: screenSize});
+AppState.currentState = 'active';
+
+// Queries wait for a real server, which shares the processor with other test workers.
+configure({asyncUtilTimeout: 20_000});

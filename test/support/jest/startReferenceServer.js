@@ -9,7 +9,10 @@ module.exports = async () => {
     console.log('\nREFERENCE_DATA_DIR is not set: skipping the tests on real data.');
     return;
   }
-  const commands = CASE_EXTRACTS.map(name => ['import', resolveReferencePath(`osm/${name}.osm.pbf`)]);
+  const commands = CASE_EXTRACTS.map(name => [
+    'import',
+    resolveReferencePath(`osm/${name}.osm.pbf`),
+  ]);
   globalThis.referenceServer = await startTestServer({commands, profile: 'release'});
   process.env.REFERENCE_API_URL = globalThis.referenceServer.url;
 };

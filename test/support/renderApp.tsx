@@ -1,0 +1,50 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {applyPreset} from '../../dev/simulation/applyPreset';
+import {createSimulation} from '../../dev/simulation/createSimulation';
+import {App} from '../../src/App';
+import {FakeKeyValueStore} from '../fakes/FakeKeyValueStore';
+import {FakeSpeech} from '../fakes/FakeSpeech';
+import {FakeSqlite} from '../fakes/FakeSqlite';
+import {PHONE_METRICS} from './phoneMetrics';
+
+async function launchApp(services) {
+  render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+  await screen.findAllByRole('button');
+}
+
+/**
+ * Renders the whole app on simulated devices, against the real server with the seed town.
+ * `arrange` receives the simulation before launch; the other options are a `Preset`.
+ */
+export async function renderApp({
+  apiBaseUrl = process.env.SEED_API_URL,
+  arrange = () => {},
+  ...preset
+} = {}) {
+  const simulation = createSimulation(apiBaseUrl, {
+    keyValueStore: new FakeKeyValueStore(),
+    loadFonts: async () => {},
+    speech: new FakeSpeech(),
+    sqlite: new FakeSqlite(),
+  });
+  // The drawing is thousands of elements that no query needs.
+  simulation.services.camera.CameraView = () => null;
+  await applyPreset(simulation, preset);
+  await arrange(simulation);
+  await launchApp(simulation.services);
+
+  return {
+    ...simulation,
+    updateDevice: changes => act(async () => simulation.device.updateState(changes)),
+    /** Starts the app again on the same storage. */
+    async relaunch() {
+      screen.unmount();
+      await launchApp(simulation.services);
+    },
+  };
+}
