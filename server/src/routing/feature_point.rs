@@ -82,7 +82,7 @@ struct Footprint<'a> {
 impl<'a> Footprint<'a> {
     fn new(graph: &'a Graph, landmark: &Landmark) -> Self {
         let projection = graph.tile.get_projection();
-        let project = |coord| projection.project(normalize_longitude(coord));
+        let project = |coord| projection.project(coord);
         let (interior, outline) = match &landmark.shape {
             Shape::Area(polygons) => {
                 let interior = polygons.map_coords(project);

@@ -29,11 +29,21 @@ const NAME_LOOKAHEAD_M: f64 = 25.0;
 const MAX_SIDEWALK_OFFSET_M: f64 = 25.0;
 const MAX_SIDEWALK_SKEW_DEG: f64 = 25.0;
 
-/// Consecutive legs at whose starts the pedestrian has to choose, announced as one maneuver.
-struct Decision {
+/// Changes of direction in quick succession, from the start of one leg to that of another.
+struct Turn {
     first_leg: usize,
     last_leg: usize,
-    is_fork: bool,
+    choice: Choice,
+}
+
+/// What a pedestrian has to decide at a change of direction, in ascending importance.
+#[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+enum Choice {
+    /// The path only bends, or the way ahead is obvious.
+    Bend,
+    Junction,
+    /// Another branch is about as straight, so even a small angle is announced.
+    Fork,
 }
 
 struct Describer<'a> {
@@ -48,9 +58,9 @@ struct Describer<'a> {
 pub fn list_maneuvers(graph: &Graph, path: &Path) -> Vec<Maneuver> {
     let describer = Describer::new(graph, path);
     let turns: Vec<_> = describer
-        .list_decisions()
+        .list_turns()
         .into_iter()
-        .filter_map(|decision| Some((describer.classify(&decision)?, decision)))
+        .filter_map(|turn| Some((describer.classify(&turn)?, turn)))
         .collect();
     let find_name = |leg_index, next_turn_index: usize| {
         let end_leg = turns
@@ -69,10 +79,10 @@ pub fn list_maneuvers(graph: &Graph, path: &Path) -> Vec<Maneuver> {
         turns
             .iter()
             .enumerate()
-            .map(|(index, (maneuver_type, decision))| Maneuver {
-                route_index: path.legs[decision.first_leg].point_index + 1,
+            .map(|(index, (maneuver_type, turn))| Maneuver {
+                route_index: path.legs[turn.first_leg].point_index + 1,
                 maneuver_type: *maneuver_type,
-                street_name: find_name(decision.last_leg, index + 1),
+                street_name: find_name(turn.last_leg, index + 1),
             }),
     );
     maneuvers
@@ -97,33 +107,37 @@ impl<'a> Describer<'a> {
         }
     }
 
-    fn list_decisions(&self) -> Vec<Decision> {
+    fn list_turns(&self) -> Vec<Turn> {
         let total_m = self.offsets_m[self.path.legs.len()];
-        let mut decisions: Vec<Decision> = Vec::new();
+        let mut turns: Vec<Turn> = Vec::new();
         for leg_index in 1..self.path.legs.len() {
             let offset_m = self.offsets_m[leg_index];
             if offset_m < END_MARGIN_M || offset_m > total_m - END_MARGIN_M {
                 continue;
             }
-            let Some(decision) = self.find_decision(leg_index) else {
+            let Some(choice) = self.find_choice(leg_index) else {
                 continue;
             };
-            match decisions.last_mut() {
+            match turns.last_mut() {
                 Some(previous)
                     if offset_m - self.offsets_m[previous.last_leg] < MERGE_GAP_M
                         && offset_m - self.offsets_m[previous.first_leg] < MAX_MERGED_SPAN_M =>
                 {
                     previous.last_leg = leg_index;
-                    previous.is_fork |= decision.is_fork;
+                    previous.choice = previous.choice.max(choice);
                 }
-                _ => decisions.push(decision),
+                _ => turns.push(Turn {
+                    first_leg: leg_index,
+                    last_leg: leg_index,
+                    choice,
+                }),
             }
         }
-        decisions
+        turns
     }
 
-    /// Returns `None` where the path only bends, or the way ahead is obvious.
-    fn find_decision(&self, leg_index: usize) -> Option<Decision> {
+    /// Returns `None` where the path goes straight on.
+    fn find_choice(&self, leg_index: usize) -> Option<Choice> {
         let (previous, leg) = (&self.path.legs[leg_index - 1], &self.path.legs[leg_index]);
         let incoming = self.get_incoming(leg);
         let turn_deg = measure_turn(incoming, self.get_outgoing(leg)).abs();
@@ -135,22 +149,19 @@ impl<'a> Describer<'a> {
             .map(|branch| measure_turn(incoming, branch).abs())
             .min_by(f64::total_cmp);
         let is_same_street = previous.name_id == leg.name_id;
-        let is_fork = straightest_branch_deg.is_some_and(|branch_deg| {
-            let is_unnamed_or_changing = leg.name_id.is_none() || !is_same_street;
-            branch_deg < turn_deg || (is_unnamed_or_changing && branch_deg < MIN_TURN_DEG)
-        });
-        let min_turn_deg = match straightest_branch_deg {
-            _ if is_fork => MIN_FORK_DEG,
+        let keeps_name = is_same_street && leg.name_id.is_some();
+        match straightest_branch_deg {
+            Some(branch_deg)
+                if branch_deg < turn_deg || (branch_deg < MIN_TURN_DEG && !keeps_name) =>
+            {
+                Some(Choice::Fork)
+            }
+            _ if turn_deg < MIN_TURN_DEG => None,
             // An open square has no edge to follow.
-            _ if leg.profile.kind.is_area() || !is_same_street => MIN_TURN_DEG,
-            Some(_) => MAX_BEND_DEG,
-            None => return None,
-        };
-        (turn_deg >= min_turn_deg).then_some(Decision {
-            first_leg: leg_index,
-            last_leg: leg_index,
-            is_fork,
-        })
+            _ if leg.profile.kind.is_area() || !is_same_street => Some(Choice::Junction),
+            Some(_) if turn_deg > MAX_BEND_DEG => Some(Choice::Junction),
+            _ => Some(Choice::Bend),
+        }
     }
 
     /// Returns the directions of the ways that the path does not take at the start of `leg`.
@@ -173,15 +184,16 @@ impl<'a> Describer<'a> {
             })
     }
 
-    /// Returns `None` when the turns of a decision cancel out.
-    fn classify(&self, decision: &Decision) -> Option<ManeuverType> {
+    /// Returns `None` for a bend, and for changes of direction that cancel out.
+    fn classify(&self, turn: &Turn) -> Option<ManeuverType> {
         let legs = &self.path.legs;
         let turn_deg = measure_turn(
-            self.get_incoming(&legs[decision.first_leg]),
-            self.get_outgoing(&legs[decision.last_leg]),
+            self.get_incoming(&legs[turn.first_leg]),
+            self.get_outgoing(&legs[turn.last_leg]),
         );
-        let is_single_fork = decision.is_fork && decision.first_leg == decision.last_leg;
+        let is_single_fork = turn.choice == Choice::Fork && turn.first_leg == turn.last_leg;
         let [left, right] = match turn_deg.abs() {
+            _ if turn.choice == Choice::Bend => return None,
             angle if angle < MIN_TURN_DEG && !is_single_fork => return None,
             angle if angle < MAX_SLIGHT_DEG => {
                 [ManeuverType::SlightLeft, ManeuverType::SlightRight]

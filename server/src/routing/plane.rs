@@ -2,50 +2,6 @@
 
 use geo::Coord;
 
-pub const METERS_PER_DEGREE: f64 = 111_195.08;
-
-/// An equirectangular projection around `origin`, continuous across longitude 180°.
-/// Within 15 km of an origin below latitude 60°, lengths are correct to 0.5%.
-#[derive(Clone, Copy, Debug)]
-pub struct Projection {
-    origin: Coord,
-    meters_per_lon_degree: f64,
-}
-
-impl Projection {
-    pub fn new(origin: Coord) -> Self {
-        Self {
-            origin,
-            meters_per_lon_degree: METERS_PER_DEGREE * origin.y.to_radians().cos(),
-        }
-    }
-
-    pub fn project(&self, degrees: Coord) -> Coord {
-        Coord {
-            x: wrap_degrees(degrees.x - self.origin.x) * self.meters_per_lon_degree,
-            y: (degrees.y - self.origin.y) * METERS_PER_DEGREE,
-        }
-    }
-
-    pub fn unproject(&self, meters: Coord) -> Coord {
-        Coord {
-            x: wrap_degrees(self.origin.x + meters.x / self.meters_per_lon_degree),
-            y: self.origin.y + meters.y / METERS_PER_DEGREE,
-        }
-    }
-}
-
-/// Maps an angle within ±540° to ±180°.
-pub fn wrap_degrees(angle_deg: f64) -> f64 {
-    if angle_deg > 180.0 {
-        angle_deg - 360.0
-    } else if angle_deg < -180.0 {
-        angle_deg + 360.0
-    } else {
-        angle_deg
-    }
-}
-
 /// Avoids `f64::hypot`, whose overflow protection is the largest cost of the A* heuristic.
 pub fn measure_distance(start: Coord, end: Coord) -> f64 {
     let delta = end - start;

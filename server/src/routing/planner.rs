@@ -6,10 +6,11 @@ use super::feature::to_cost;
 use super::graph::Graph;
 use super::maneuvers::list_maneuvers;
 use super::model::{Maneuver, ManeuverType, RouteRequest, RouteResponse};
-use super::plane::{Projection, measure_distance, measure_length};
+use super::plane::{measure_distance, measure_length};
 use super::search::{Path, find_path};
 use super::snap::{SnapPair, snap_pair};
 use crate::coordinate::LatLon;
+use crate::projection::Projection;
 
 /// The app reports arrival at this distance, so a shorter remainder needs no announcement.
 const ARRIVAL_RADIUS_M: f64 = 15.0;

@@ -9,15 +9,18 @@ use sqlx::{PgConnection, PgPool};
 
 use super::extract::WalkElement;
 use super::feature::WalkFeature;
-use crate::import::{ImportScope, RowKey};
-
-const INSERT_BATCH_ROW_COUNT: usize = 10_000;
+use crate::import::{CopyBuffer, ImportScope, RowKey, copy_rows};
 
 /// postcard writes fields and variants by position. After a release, a change to any type in
 /// `feature.rs` therefore needs a new variant here.
 #[derive(Serialize, Deserialize)]
 enum StoredFeatures<'a> {
     Version1(Cow<'a, [WalkFeature]>),
+}
+
+fn encode_features(features: &[WalkFeature]) -> Result<Vec<u8>, sqlx::Error> {
+    postcard::to_vec(&StoredFeatures::Version1(Cow::Borrowed(features)))
+        .map_err(|error| sqlx::Error::Encode(error.into()))
 }
 
 pub fn decode_features(bytes: &[u8]) -> Result<Vec<WalkFeature>, sqlx::Error> {
@@ -55,10 +58,7 @@ pub async fn store_walk_elements(
 ) -> Result<(), sqlx::Error> {
     let keys: Vec<RowKey> = elements
         .iter()
-        .map(|element| RowKey {
-            id: scope.format_id(element.id),
-            is_clipped: element.is_clipped,
-        })
+        .map(|element| scope.build_key(element.id, element.is_clipped))
         .collect();
     for element in &mut elements {
         element.map_node_ids(|id| scope.map_id(id));
@@ -71,10 +71,19 @@ pub async fn store_walk_elements(
         .iter()
         .zip(&elements)
         .filter(|(key, _)| !retained_ids.contains(&key.id))
-        .collect();
-    for batch in rows.chunks(INSERT_BATCH_ROW_COUNT) {
-        insert_rows(connection, scope.extract_id, batch).await?;
-    }
+        .map(|(key, element)| Ok((key, element, encode_features(&element.features)?)))
+        .collect::<Result<_, sqlx::Error>>()?;
+    let statement = "COPY walk_features (id, extract_id, lat, lon, is_clipped, bounds, features)
+                     FROM STDIN (FORMAT binary)";
+    copy_rows(
+        connection,
+        statement,
+        &rows,
+        |(key, element, features), buffer| {
+            write_row(buffer, scope.extract_id, key, element, features);
+        },
+    )
+    .await?;
     Ok(())
 }
 
@@ -107,45 +116,29 @@ async fn complete_clipped_ways(
     Ok(())
 }
 
-async fn insert_rows(
-    connection: &mut PgConnection,
+fn write_row(
+    buffer: &mut CopyBuffer,
     extract_id: i32,
-    rows: &[(&RowKey, &WalkElement)],
-) -> Result<(), sqlx::Error> {
-    let list_column = |get_value: fn(&WalkElement) -> f64| -> Vec<f64> {
-        rows.iter().map(|(_, element)| get_value(element)).collect()
-    };
-    let features: Vec<Vec<u8>> = rows
-        .iter()
-        .map(|(_, element)| {
-            postcard::to_vec(&StoredFeatures::Version1(Cow::Borrowed(&element.features)))
-        })
-        .collect::<Result<_, _>>()
-        .map_err(|error| sqlx::Error::Encode(error.into()))?;
-    sqlx::query!(
-        "INSERT INTO walk_features (id, extract_id, lat, lon, is_clipped, bounds, features)
-         SELECT id, $1, lat, lon, is_clipped, box(point(west, south), point(east, north)), features
-         FROM unnest($2::text[], $3::float8[], $4::float8[], $5::bool[], $6::float8[], $7::float8[],
-                     $8::float8[], $9::float8[], $10::bytea[])
-             AS rows (id, lat, lon, is_clipped, west, south, east, north, features)",
-        extract_id,
-        &rows
-            .iter()
-            .map(|(key, _)| key.id.clone())
-            .collect::<Vec<_>>(),
-        &list_column(|element| element.position.to_coord().y),
-        &list_column(|element| element.position.to_coord().x),
-        &rows
-            .iter()
-            .map(|(key, _)| key.is_clipped)
-            .collect::<Vec<_>>(),
-        &list_column(|element| element.bounds.min().x),
-        &list_column(|element| element.bounds.min().y),
-        &list_column(|element| element.bounds.max().x),
-        &list_column(|element| element.bounds.max().y),
-        &features,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
+    key: &RowKey,
+    element: &WalkElement,
+    features: &[u8],
+) {
+    let (point, min, max) = (
+        element.position.to_coord(),
+        element.bounds.min(),
+        element.bounds.max(),
+    );
+    buffer
+        .start_row(7)
+        .write_bytes(&key.id)
+        .write_i32(extract_id)
+        .write_f64(point.y)
+        .write_f64(point.x)
+        .write_bool(key.is_clipped)
+        .write_bytes(
+            [max.x, max.y, min.x, min.y]
+                .map(f64::to_be_bytes)
+                .as_flattened(),
+        )
+        .write_bytes(features);
 }

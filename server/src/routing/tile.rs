@@ -5,7 +5,7 @@
 
 use geo::{Coord, Rect};
 
-use super::plane::{METERS_PER_DEGREE, Projection, wrap_degrees};
+use crate::projection::{METERS_PER_DEGREE, Projection, wrap_degrees};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]
 pub struct TileSize {

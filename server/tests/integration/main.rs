@@ -2,4 +2,5 @@
 #![allow(clippy::unwrap_used, reason = "a panic is how a test helper fails")]
 
 mod http;
+mod routing;
 mod support;

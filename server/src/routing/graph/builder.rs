@@ -9,8 +9,9 @@ use super::areas::{add_area, count_outline_uses};
 use super::components::find_components;
 use super::{Edge, EdgeId, Graph, IndexedSegment, Link, NameId, VertexId, to_id};
 use crate::osm::Position;
+use crate::projection::Projection;
 use crate::routing::feature::{WalkFeature, Walkway, WayNode, WayProfile};
-use crate::routing::plane::{Projection, measure_length};
+use crate::routing::plane::measure_length;
 use crate::routing::tile::Tile;
 
 const ANTIMERIDIAN_LON_E7: u32 = 1_800_000_000;

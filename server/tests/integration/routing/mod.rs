@@ -1,0 +1,11 @@
+//! `POST /route` and feature points, on maps that are drawn in metres.
+
+mod access;
+mod borders;
+mod feature_points;
+mod limits;
+mod maneuvers;
+mod map;
+mod reference;
+mod snapping;
+mod squares;
