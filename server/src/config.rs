@@ -60,6 +60,7 @@ pub struct HttpConfig {
     pub request_timeout: Duration,
     pub response_cache_bytes: u64,
     pub graph_cache_bytes: u64,
+    pub response_cache_ttl: Duration,
 }
 
 #[derive(Clone)]
@@ -119,6 +120,7 @@ fn read_http_config(variables: &Variables) -> Result<HttpConfig, ConfigError> {
     let timeout_ms: NonZeroU32 = variables.parse_or("REQUEST_TIMEOUT_MS", "7000")?;
     let cache_mb: u32 = variables.parse_or("RESPONSE_CACHE_MB", "128")?;
     let graph_cache_mb: u32 = variables.parse_or("GRAPH_CACHE_MB", "512")?;
+    let cache_ttl_seconds: u32 = variables.parse_or("RESPONSE_CACHE_TTL_SECONDS", "60")?;
     Ok(HttpConfig {
         listen_address: variables.parse_or("LISTEN_ADDRESS", "127.0.0.1:3000")?,
         rate_limit_per_minute: NonZeroU32::new(variables.parse_or("RATE_LIMIT_PER_MINUTE", "300")?),
@@ -127,6 +129,7 @@ fn read_http_config(variables: &Variables) -> Result<HttpConfig, ConfigError> {
         request_timeout: Duration::from_millis(timeout_ms.get().into()),
         response_cache_bytes: u64::from(cache_mb) << 20,
         graph_cache_bytes: u64::from(graph_cache_mb) << 20,
+        response_cache_ttl: Duration::from_secs(cache_ttl_seconds.into()),
     })
 }
 

@@ -8,6 +8,7 @@ pub mod dataset_version;
 pub mod http;
 pub mod import;
 pub mod jobs;
+pub mod language;
 pub mod logging;
 pub mod osm;
 pub mod places;

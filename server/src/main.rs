@@ -1,7 +1,7 @@
 use std::{error::Error, path::PathBuf, process::ExitCode};
 
 use clap::{Parser, Subcommand};
-use yonder_server::{config::Config, database, http, import, logging, server};
+use yonder_server::{config::Config, database, http, import, logging, server, sources};
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -56,7 +56,9 @@ fn run_command(command: Command) -> Result<(), Box<dyn Error>> {
                 println!("{summary}");
             }
             Command::ImportSources { file } => {
-                return Err(format!("cannot import {}", file.display()).into());
+                let pool = database::open_pool(&config.database).await?;
+                let record_count = sources::import_records(&pool, &file).await?;
+                println!("Imported {record_count} source records.");
             }
             Command::Openapi => println!("{}", http::build_openapi().to_pretty_json()?),
         }

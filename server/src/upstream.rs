@@ -7,7 +7,7 @@ use reqwest::{RequestBuilder, Response, StatusCode, header, redirect};
 use serde::de::DeserializeOwned;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
+pub const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 const MAX_RETRY_AFTER: Duration = Duration::from_hours(24);
 
 #[derive(Debug, thiserror::Error)]
@@ -25,12 +25,22 @@ pub enum UpstreamError {
     TooLarge { max_bytes: usize },
     #[error("upstream response is not the expected JSON")]
     Malformed,
+    /// The status is 200, but the body reports an error.
+    #[error("upstream refused the request")]
+    Refused { retry_after: Option<Duration> },
 }
 
 impl UpstreamError {
+    pub fn get_status(&self) -> Option<StatusCode> {
+        match self {
+            Self::Status { status, .. } => Some(*status),
+            _ => None,
+        }
+    }
+
     pub fn get_retry_after(&self) -> Option<Duration> {
         match self {
-            Self::Status { retry_after, .. } => *retry_after,
+            Self::Status { retry_after, .. } | Self::Refused { retry_after } => *retry_after,
             _ => None,
         }
     }

@@ -96,6 +96,20 @@ impl From<Arc<sqlx::Error>> for ApiError {
     }
 }
 
+impl From<std::io::Error> for ApiError {
+    fn from(error: std::io::Error) -> Self {
+        tracing::error!("cannot encode the response: {}", error.kind());
+        Self::internal()
+    }
+}
+
+/// The panic hook has already reported the cause.
+impl From<tokio::task::JoinError> for ApiError {
+    fn from(_: tokio::task::JoinError) -> Self {
+        Self::internal()
+    }
+}
+
 impl From<CoordinateError> for ApiError {
     fn from(error: CoordinateError) -> Self {
         Self::invalid_parameter(error.to_string())

@@ -8,9 +8,20 @@ use axum::{
     http::{StatusCode, request::Parts},
 };
 use bytes::Bytes;
-use serde::de::DeserializeOwned;
+use serde::{Deserialize, de::DeserializeOwned};
+use utoipa::IntoParams;
 
 use super::{MAX_BODY_BYTES, error::ApiError};
+use crate::language::Language;
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct LanguageParameter {
+    /// The reader's BCP 47 language tag. The default is `en`.
+    #[serde(default)]
+    #[param(value_type = String, required = false)]
+    pub language: Language,
+}
 
 pub struct QueryParameters<T>(pub T);
 

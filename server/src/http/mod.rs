@@ -31,14 +31,7 @@ const MAX_BODY_BYTES: usize = 4096;
 const MIN_COMPRESSED_BYTES: u16 = 2048;
 
 #[derive(OpenApi)]
-#[openapi(
-    info(title = "Yonder API"),
-    components(schemas(
-        places::model::PlacesResponse,
-        places::model::BuildingsResponse,
-        sources::model::SourcesResponse
-    ))
-)]
+#[openapi(info(title = "Yonder API"))]
 struct ApiDescription;
 
 fn register_routes() -> OpenApiRouter<AppState> {
@@ -48,6 +41,9 @@ fn register_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(description)
         .routes(routes!(health::get_health))
         .routes(routes!(crate::routing::handler::find_route))
+        .routes(routes!(places::handlers::list_places))
+        .routes(routes!(places::handlers::list_buildings))
+        .routes(routes!(sources::handlers::list_sources))
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

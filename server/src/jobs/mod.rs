@@ -9,7 +9,12 @@ use serde::{Serialize, de::DeserializeOwned};
 use tokio_util::{sync::CancellationToken, task::TaskTracker};
 
 pub use self::{queue::JobQueue, worker::run_worker};
-use crate::{database, state::AppState, upstream::UpstreamError};
+use crate::{
+    database,
+    sources::{nps, wikipedia},
+    state::AppState,
+    upstream::UpstreamError,
+};
 
 /// A unit of background work. It must be idempotent: a crash makes it run again.
 pub trait Job: Serialize + DeserializeOwned + Clone + Send + Sync + Unpin + 'static {
@@ -42,6 +47,16 @@ impl From<sqlx::Error> for JobError {
     }
 }
 
+/// The panic hook has already reported the cause.
+impl From<tokio::task::JoinError> for JobError {
+    fn from(_: tokio::task::JoinError) -> Self {
+        Self {
+            message: "job panicked".to_owned(),
+            retry_after: None,
+        }
+    }
+}
+
 impl From<UpstreamError> for JobError {
     fn from(error: UpstreamError) -> Self {
         Self {
@@ -58,6 +73,16 @@ pub async fn run_workers(state: &AppState, shutdown: &CancellationToken) {
         state.pool.clone(),
         shutdown.clone(),
     ));
+    if state.config.wikipedia.is_some() {
+        workers.spawn(run_worker::<wikipedia::LookupJob>(
+            state.clone(),
+            shutdown.clone(),
+        ));
+    }
+    if state.config.nps.is_some() {
+        workers.spawn(run_worker::<nps::NpsJob>(state.clone(), shutdown.clone()));
+        workers.spawn(nps::run_scheduler(state.clone(), shutdown.clone()));
+    }
     workers.close();
     workers.wait().await;
 }

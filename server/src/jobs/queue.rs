@@ -11,6 +11,7 @@ use super::Job;
 use crate::database;
 
 const MAX_ATTEMPTS: i32 = 8;
+const WAIT_POLL_INTERVAL: Duration = Duration::from_millis(75);
 const CLEANUP_INTERVAL: Duration = Duration::from_mins(10);
 
 pub struct JobQueue {
@@ -73,6 +74,24 @@ impl JobQueue {
         )
         .fetch_one(&self.pool)
         .await
+    }
+
+    /// Returns once no job with the key of `job` is due or running, in any process.
+    pub async fn wait_for_attempt<J: Job>(&self, job: &J) -> Result<(), sqlx::Error> {
+        while sqlx::query_scalar!(
+            r#"SELECT EXISTS (
+                 SELECT FROM apalis.jobs
+                 WHERE job_type = $1 AND idempotency_key = $2 AND status IN ('Pending', 'Queued', 'Running')
+               ) AS "exists!""#,
+            J::QUEUE,
+            job.get_key(),
+        )
+        .fetch_one(&self.pool)
+        .await?
+        {
+            tokio::time::sleep(WAIT_POLL_INTERVAL).await;
+        }
+        Ok(())
     }
 
     pub(super) async fn postpone<J: Job>(

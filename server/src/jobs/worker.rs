@@ -87,12 +87,7 @@ async fn run_attempt<J: Job>(
     // On its own task, a panic fails the attempt instead of the worker.
     let outcome = tokio::spawn(job.run(AppState::clone(&state)))
         .await
-        .unwrap_or_else(|_| {
-            Err(JobError {
-                message: "job panicked".to_owned(),
-                retry_after: None,
-            })
-        });
+        .unwrap_or_else(|panic| Err(panic.into()));
     let Err(error) = outcome else {
         return Ok(());
     };

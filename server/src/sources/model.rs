@@ -25,6 +25,15 @@ pub enum SourceProvider {
     MapProvider,
 }
 
+pub fn format_source_id(place_id: &str, provider: SourceProvider, language: &str) -> String {
+    let provider = match provider {
+        SourceProvider::ParkAuthority => "park",
+        SourceProvider::Encyclopedia => "wiki",
+        SourceProvider::MapProvider => "map",
+    };
+    format!("{place_id}:{provider}:{language}")
+}
+
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct SourceRecord {

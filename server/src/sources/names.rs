@@ -1,0 +1,93 @@
+//! Decides whether an upstream's title names one of our places.
+
+use std::collections::BTreeSet;
+
+use unicode_normalization::{UnicodeNormalization, char::is_combining_mark};
+
+/// Words that one source has and another omits, as in "National World War II Memorial".
+const OPTIONAL_WORDS: [&str; 4] = ["the", "of", "and", "national"];
+
+/// Ordered from the better match to the worse.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
+pub enum NameMatch {
+    Whole,
+    /// The title adds a qualifier, as in "Old Mill (Kent)" or "Old Mill, Kent".
+    Qualified,
+}
+
+/// Matches whole names only: "Fort Reno" is neither "Fort Reno Park" nor "Fort Reno: Plaque".
+pub fn match_title<'a>(title: &str, names: impl IntoIterator<Item = &'a str>) -> Option<NameMatch> {
+    let whole = list_words(title);
+    let unqualified = list_words(title.split(['(', '（', ',']).next().unwrap_or_default());
+    let compare_name = |name| match list_words(name) {
+        words if words.is_empty() => None,
+        words if words == whole => Some(NameMatch::Whole),
+        words => (words == unqualified).then_some(NameMatch::Qualified),
+    };
+    names.into_iter().filter_map(compare_name).min()
+}
+
+/// Ignores case, accents, punctuation, word order and common abbreviations.
+fn list_words(name: &str) -> BTreeSet<String> {
+    let folded: String = name
+        .nfkd()
+        .filter(|&character| !is_combining_mark(character) && !matches!(character, '\'' | '’'))
+        .flat_map(char::to_lowercase)
+        .collect();
+    folded
+        .replace("united states", "us")
+        .replace("u.s.", "us ")
+        .split(|character: char| !character.is_alphanumeric())
+        .filter(|word| !word.is_empty() && !OPTIONAL_WORDS.contains(word))
+        .map(|word| match word {
+            "saint" => "st",
+            "mount" => "mt",
+            "fort" => "ft",
+            "junior" => "jr",
+            "theatre" => "theater",
+            "centre" => "center",
+            word => word,
+        })
+        .map(str::to_owned)
+        .collect()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn spelling_variants_match() {
+        for (title, name) in [
+            ("St. John's Co-Cathedral", "Saint John’s Co Cathedral"),
+            ("World War II Memorial", "National World War II Memorial"),
+            ("US Navy Memorial", "United States Navy Memorial"),
+            ("Musée océanographique", "MUSEE OCEANOGRAPHIQUE"),
+        ] {
+            assert_eq!(
+                match_title(title, [name]),
+                Some(NameMatch::Whole),
+                "{title}"
+            );
+        }
+    }
+
+    #[test]
+    fn qualifier_is_a_weaker_match() {
+        assert_eq!(
+            match_title("Old Mill (Kent)", ["Old Mill"]),
+            Some(NameMatch::Qualified)
+        );
+    }
+
+    #[test]
+    fn part_of_a_name_does_not_match() {
+        for (title, name) in [
+            ("Fort Reno: Plaque", "Fort Reno"),
+            ("Lincoln Memorial", "Lincoln"),
+            ("(…)", "The"),
+        ] {
+            assert_eq!(match_title(title, [name]), None, "{title}");
+        }
+    }
+}
