@@ -20,17 +20,19 @@ function buildDatabaseUrl(databaseName) {
   return url.href;
 }
 
+async function runStatement(databaseName, sql) {
+  const client = new Client(buildDatabaseUrl(databaseName));
+  await client.connect();
+  await client.query(sql).finally(() => client.end());
+}
+
 /** Names a new database beside DATABASE_URL's. The server creates it on first use. */
 export function createTestDatabase() {
   const name = `yonder_app_test_${randomUUID().slice(0, 8)}`;
   return {
     url: buildDatabaseUrl(name),
-    async drop() {
-      const client = new Client(buildDatabaseUrl('postgres'));
-      await client.connect();
-      await client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
-      await client.end();
-    },
+    runStatement: sql => runStatement(name, sql),
+    drop: () => runStatement('postgres', `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   };
 }
 

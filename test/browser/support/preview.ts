@@ -1,12 +1,11 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {existsSync} from 'node:fs';
 import {createServer} from 'node:net';
-import {delimiter, join} from 'node:path';
 import {setTimeout} from 'node:timers/promises';
 import {chromium} from 'playwright-core';
 import {METRO_VARIABLES} from '../../../dev/preview/metro';
 import {PROJECT_DIRECTORY} from '../../../dev/server/binary';
+import {findExecutable} from '../../support/findExecutable';
 import {startTestServer} from '../../support/testServer';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -14,11 +13,7 @@ const POLL_INTERVAL_MS = 250;
 const ACTION_TIMEOUT_MS = 60_000;
 
 function findChromium() {
-  const path =
-    process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(delimiter)
-      .flatMap(directory => CHROMIUM_NAMES.map(name => join(directory, name)))
-      .find(existsSync);
+  const path = process.env.CHROMIUM_PATH ?? findExecutable(...CHROMIUM_NAMES);
   if (!path) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   }

@@ -1,0 +1,9 @@
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+
+/** Returns the path of the first of `names` that is on PATH. */
+export function findExecutable(...names) {
+  return process.env.PATH.split(delimiter)
+    .flatMap(directory => names.map(name => join(directory, name)))
+    .find(existsSync);
+}
