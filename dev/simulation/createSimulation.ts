@@ -1,6 +1,7 @@
 import {createHttpApi} from '../../src/services/api/createHttpApi';
 import type {Services} from '../../src/services/services';
 import {FakeBilling} from '../../test/fakes/FakeBilling';
+import {FakeIntroModel} from '../../test/fakes/FakeIntroModel';
 import {createSimulatedCamera} from './camera/simulatedCamera';
 import {createSimulatedApi} from './simulatedApi';
 import {SimulatedBackgroundSession} from './simulatedBackgroundSession';
@@ -17,12 +18,14 @@ export type HostServices = Pick<Services, 'keyValueStore' | 'loadFonts' | 'speec
 export interface Simulation {
   device: SimulatedDevice;
   billing: FakeBilling;
+  introModel: FakeIntroModel;
   services: Services;
 }
 
 export function createSimulation(apiBaseUrl: string, hostServices: HostServices): Simulation {
   const device = new SimulatedDevice();
   const billing = new FakeBilling();
+  const introModel = new FakeIntroModel();
   const services: Services = {
     api: createSimulatedApi(device, createHttpApi(apiBaseUrl)),
     backgroundSession: new SimulatedBackgroundSession(),
@@ -30,7 +33,7 @@ export function createSimulation(apiBaseUrl: string, hostServices: HostServices)
     camera: createSimulatedCamera(device),
     compass: createSimulatedCompass(device),
     haptics: {playFeedback: feedback => device.requests.push(`haptic:${feedback}`)},
-    introModel: {requiresConsent: false, generate: async () => null},
+    introModel,
     keepAwake: new SimulatedKeepAwake(),
     language: 'en',
     location: createSimulatedLocation(device),
@@ -42,5 +45,5 @@ export function createSimulation(apiBaseUrl: string, hostServices: HostServices)
     WebView: createSimulatedWebView(device),
     ...hostServices,
   };
-  return {device, billing, services};
+  return {device, billing, introModel, services};
 }

@@ -23,7 +23,7 @@ export function SystemControls({
   frameRef,
   children,
 }: SystemControlsProps): ReactElement {
-  const {device, billing} = simulation;
+  const {device, billing, introModel} = simulation;
   const state = useSyncExternalStore(device.subscribe, device.getState);
   const [, rerender] = useReducer(count => count + 1, 0);
 
@@ -73,6 +73,11 @@ export function SystemControls({
         label="Network"
         value={state.isOnline}
         onChange={isOnline => device.updateState({isOnline})}
+      />
+      <CheckboxField
+        label="On-device model"
+        value={introModel.isAvailable}
+        onChange={isAvailable => updateFake(introModel, {isAvailable})}
       />
       <SelectField
         label="Store outcome"

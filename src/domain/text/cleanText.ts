@@ -13,6 +13,8 @@ const HTML_BREAK = /<\/p>|<br\s*\/?>/gi;
 const HTML_TAG = /<\/?[a-z][^<>]*>/gi;
 const HTML_ENTITY = /&(?:#(\d{1,5})|([a-z]+));/g;
 const REFERENCE_MARK = / ?\[(?:\d{1,3}|[a-z]{1,2}|(?:note|nb) \d+|[a-z ]+ needed|[a-z ]+\?)\]/g;
+/** The two machine-readable repeats that follow a coordinate in Wikipedia's text. */
+const COORDINATE_REPEATS = / \/ [\d.]+°[NS] [\d.]+°[EW] \/ -?[\d.]+; -?\d+\.\d+/g;
 /** MediaWiki's markup for script variants, such as `-{zh-hans:千米;zh-hant:公里}-`. */
 const SCRIPT_VARIANTS = /-\{(?:[a-z-]+:)?([^;{}]*)[^{}]*\}-/g;
 
@@ -65,6 +67,7 @@ export function cleanText(text: string): string {
     .replace(/[\u200b\u200e\ufeff]/g, '')
     .replace(/[^\S\n]+/g, ' ')
     .replace(SCRIPT_VARIANTS, '$1')
+    .replace(COORDINATE_REPEATS, '')
     .replace(REFERENCE_MARK, '')
     .replace(TRANSCRIPTION, match => (IPA_CHARACTER.test(match) ? '' : match))
     .replace(PARENTHESIS, cleanParenthesis)

@@ -1,11 +1,11 @@
+import {createWordSet} from './words';
+
 /** `text` equals the input's slice from `startOffset` to `endOffset`, without outer whitespace. */
 export interface Sentence {
   text: string;
   startOffset: number;
   endOffset: number;
 }
-
-const createWordSet = (words: string): Set<string> => new Set(words.split(/\s+/));
 
 const ABBREVIATIONS = createWordSet(
   `Adm Apr Aug Av Ave Bldg Blg Blvd Brig Bros Capt Cdr Cmdr Co Col Corp Cpl Dec Dept Dr Feb Fr Ft
@@ -29,9 +29,9 @@ const DOTTED_ORDINAL_LANGUAGES = createWordSet(
   'cs da de et fi hr hu is lv nb nn no pl sk sl sr tr',
 );
 
-/** A short parenthesis on one line, which is skipped, or a possible end of a sentence. */
+/** A short parenthesis or an omission mark, which is skipped, or a possible end of a sentence. */
 const TOKEN =
-  /\([^()\n]{0,200}[^()\n.!?]\)|（[^（）\n]{0,200}）|[.!?…؟۔।։]+["'”’»)\]]*(?=\s|$)|[。！？]+["”’」』）]*|\n/g;
+  /\[(?:\.{3}|…)\]|\([^()\n]{0,200}[^()\n.!?]\)|（[^（）\n]{0,200}）|[.!?…؟۔।։]+["'”’»)\]]*(?=\s|$)|[。！？]+["”’」』）]*|\n/g;
 
 const CONTEXT_LENGTH = 32;
 const LAST_WORD = /[^\s("“‘«[/–—-]*$/;
@@ -54,7 +54,7 @@ function isAbbreviation(word: string, language: string): boolean {
 }
 
 function endsSentence(text: string, offset: number, token: string, language: string): boolean {
-  if (/^[(（]/.test(token)) {
+  if (/^[[(（]/.test(token)) {
     return false;
   }
   if (/^[\n。！？]/.test(token)) {

@@ -34,8 +34,11 @@ export const historySlice = createSlice({
   selectors: {
     selectHistoryStatus: state => state.status,
     selectHistoryEntries: state => state.entries,
+    selectHistoryEntry: (state, placeId: string) =>
+      state.entries.find(entry => entry.placeId === placeId),
   },
 });
 
 export const {historyLoaded, historyLoadFailed, historyEntryChanged} = historySlice.actions;
-export const {selectHistoryStatus, selectHistoryEntries} = historySlice.selectors;
+export const {selectHistoryStatus, selectHistoryEntries, selectHistoryEntry} =
+  historySlice.selectors;

@@ -1,18 +1,11 @@
 import {needsRefresh} from '../../domain/area/selectAreas';
 import {cleanText} from '../../domain/text/cleanText';
 import type {Place} from '../../models/place';
-import type {SourceRecord} from '../../models/source';
+import type {BestSource} from '../../models/source';
 import type {Services} from '../services';
 import type {CacheDatabase} from '../storage/CacheDatabase';
 import {type CachedSources, readSources, writeSources} from '../storage/sourceCache';
 import {fetchSources} from './fetchSources';
-
-export interface BestSource {
-  /** Its text is cleaned. */
-  source: SourceRecord;
-  /** `summary` is the opening that came with the place; `partial` may yet be outranked. */
-  completeness: 'summary' | 'partial' | 'complete';
-}
 
 export function getSummarySource({id, name, summary, sourceIds, fetchedAt}: Place): BestSource {
   const text = cleanText(summary.text);
