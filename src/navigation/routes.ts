@@ -1,5 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Place} from '../models/place';
+import type {BestSource} from '../models/source';
 
 /** The locked action that a free user asked for. */
 export interface ExplorerIntent {
@@ -16,7 +17,8 @@ export type RootStackParams = {
   Settings: undefined;
   Privacy: undefined;
   Credits: undefined;
-  Source: {title: string; url: string};
+  /** `storedSource` is shown when the page cannot be loaded. */
+  Source: {title: string; url: string; storedSource?: BestSource};
   Unlock: {intent?: ExplorerIntent};
   Guidance: {place: Place};
   Narration: {place: Place};

@@ -1,17 +1,45 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../assets/theme/tokens';
+import {usePlaceSelection} from '../../hooks/usePlaceSelection';
+import {usePositionWatch} from '../../hooks/usePositionWatch';
 import type {PlaceSelection} from '../../models/place';
-import {AppText} from '../common/AppText';
 import {Sheet} from '../common/Sheet';
+import {AlternativePlaces} from './AlternativePlaces';
+import {IdentificationCard} from './IdentificationCard';
+import {PlaceActions} from './PlaceActions';
+import {PlaceFooter} from './PlaceFooter';
+import {PlaceIntroduction} from './PlaceIntroduction';
 
 interface PlaceSheetProps {
   selection: PlaceSelection;
   onClose(): void;
 }
 
+function PlaceSheetContent({selection}: {selection: PlaceSelection}): ReactElement {
+  const {place, alternatives, chooseAlternative} = usePlaceSelection(selection);
+  usePositionWatch();
+  return (
+    <View testID="place-sheet" style={styles.content}>
+      <IdentificationCard place={place} />
+      <PlaceActions place={place} />
+      <PlaceIntroduction key={place.id} place={place} />
+      {alternatives.length > 0 && (
+        <AlternativePlaces places={alternatives} onChoose={chooseAlternative} />
+      )}
+      <PlaceFooter place={place} />
+    </View>
+  );
+}
+
 export function PlaceSheet({selection, onClose}: PlaceSheetProps): ReactElement {
   return (
     <Sheet onClose={onClose}>
-      <AppText variant="title">{selection.place.name}</AppText>
+      <PlaceSheetContent key={selection.place.id} selection={selection} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.lg},
+});

@@ -1,1 +1,37 @@
-export const place = {} as const;
+export const place = {
+  identified: '{{name}}, {{featureType}}, {{distance}}',
+  here: 'You’re here',
+  save: 'Save',
+  saved: 'Saved. Delete from history',
+  savedNotice: 'Saved to History',
+  delete: 'Delete',
+  deleteLabel: 'Delete from history',
+  listen: 'Listen',
+  walk: 'Walk there',
+  source: 'Source: {{name}}',
+  shortened: 'shortened',
+  adapted: 'adapted',
+  writtenOnDevice: 'Written on this phone',
+  licenseLabel: 'Licence: {{license}}',
+  pending: 'Looking for a fuller story…',
+  readArticle: 'Read the full article',
+  readStory: 'Read the full story',
+  readMapRecord: 'See the full map record',
+  alternatives: 'Not this one?',
+  alternativeLabel: 'Choose {{name}} instead',
+  sourceScreen: {
+    failed: {
+      copy: 'The page didn’t load, so this is the copy on your phone.',
+      opening: 'The page didn’t load. Only its opening is on your phone.',
+    },
+    offline: {
+      copy: 'You’re offline, so this is the copy on your phone.',
+      opening: 'You’re offline. Only the opening is on your phone.',
+    },
+    goBack: 'Go back',
+    failedTitle: 'This page didn’t load',
+    failedDescription: 'Check your connection and try again.',
+    insecureTitle: 'This link isn’t secure',
+    insecureDescription: 'Yonder opens only encrypted pages.',
+  },
+} as const;
