@@ -1,1 +1,25 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  title: 'Point. Know. Go.',
+  description: 'Aim your phone at a landmark and Yonder tells you its story.',
+  promise: 'No account, no ads, no tracking',
+  continue: 'Continue',
+  camera: {
+    title: 'Camera',
+    purpose: 'Shows names over what you see',
+    declined: 'Off. Nearby places and stories still work.',
+    granted: 'Camera allowed',
+    allow: 'Allow camera',
+    openSettings: 'Allow camera in Settings',
+  },
+  location: {
+    title: 'Location',
+    purpose: 'Finds the landmarks around you',
+    declined: 'Off. You can still browse the map.',
+    granted: 'Location allowed',
+    allow: 'Allow location',
+    openSettings: 'Allow location in Settings',
+  },
+  approximate: 'Telling landmarks apart takes your precise location.',
+  allow: 'Allow',
+  settings: 'Settings',
+} as const;

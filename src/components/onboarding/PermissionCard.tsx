@@ -1,0 +1,72 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useServices} from '../../context/ServicesContext';
+import {useTheme} from '../../hooks/useTheme';
+import type {PermissionName} from '../../models/permissions';
+import {useAppSelector} from '../../redux/hooks';
+import {Button} from '../common/Button';
+import {FeatureCard} from '../common/FeatureCard';
+import {IconDisc} from '../common/IconDisc';
+
+const ICONS = {camera: Camera, location: MapPin};
+
+interface PermissionCardProps {
+  name: PermissionName;
+  wasRequested: boolean;
+  onRequest(): void;
+}
+
+export function PermissionCard({name, wasRequested, onRequest}: PermissionCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {permissions} = useServices();
+  const status = useAppSelector(state => state.permissions[name]);
+  const descriptions = {
+    granted: t(`onboarding.${name}.purpose`),
+    denied: t(`onboarding.${name}.${wasRequested ? 'declined' : 'purpose'}`),
+    blocked: t(`onboarding.${name}.declined`),
+    approximate: t('onboarding.approximate'),
+  };
+  return (
+    <FeatureCard
+      icon={ICONS[name]}
+      title={t(`onboarding.${name}.title`)}
+      description={descriptions[status]}>
+      {status === 'granted' && (
+        <View
+          accessible
+          accessibilityRole="image"
+          accessibilityLabel={t(`onboarding.${name}.granted`)}>
+          <IconDisc
+            icon={Check}
+            size={32}
+            color={colors.surface}
+            backgroundColor={colors.success}
+          />
+        </View>
+      )}
+      {status === 'blocked' && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('onboarding.settings')}
+          accessibilityLabel={t(`onboarding.${name}.openSettings`)}
+          onPress={permissions.openAppSettings}
+        />
+      )}
+      {(status === 'denied' || status === 'approximate') && (
+        <Button
+          isCompact
+          variant="accent"
+          label={t('onboarding.allow')}
+          accessibilityLabel={t(`onboarding.${name}.allow`)}
+          onPress={onRequest}
+        />
+      )}
+    </FeatureCard>
+  );
+}
