@@ -2,6 +2,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  closeSearch: 'Close search',
   loading: 'Loading',
   locked: '{{label}}, locked',
   mapAttribution: '© OpenStreetMap contributors',

@@ -1,1 +1,31 @@
-export const nearby = {} as const;
+export const nearby = {
+  title: 'Nearby',
+  description: 'Named places within {{radius}}',
+  countOne: '1 place within {{radius}}',
+  countOther: '{{placeCount}} places within {{radius}}',
+  openMap: 'Open the map',
+  search: 'Search by name',
+  here: 'Here',
+  rowLabel: '{{name}}, {{featureType}}, {{distance}}',
+  categories: {
+    all: 'All',
+    fort: 'Forts',
+    monument: 'Monuments',
+    square: 'Squares',
+    lighthouse: 'Lighthouses',
+    park: 'Parks',
+    building: 'Buildings',
+    other: 'Other',
+  },
+  empty: {
+    title: 'No named places within 2 km',
+    description: 'The map shows what lies farther away.',
+  },
+  offline: 'Places appear when you’re back online. Next time, download the area on the map.',
+  areaNotCovered: 'You can still explore other areas on the map.',
+  noMatch: {
+    title: 'Nothing matches',
+    description: 'No place around you fits that. Check the spelling, or try one word of the name.',
+    showAll: 'Show all places',
+  },
+} as const;
