@@ -1,6 +1,35 @@
-import type {ReactElement} from 'react';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CurvedHeader} from '../components/common/CurvedHeader';
+import {PromptSheet} from '../components/common/PromptSheet';
 import {Screen} from '../components/common/Screen';
+import {HistoryList} from '../components/history/HistoryList';
+import {PlaceSheet} from '../components/place/PlaceSheet';
+import {usePlaceSelection} from '../hooks/usePlaceSelection';
+import {clearHistory} from '../redux/actions/historyActions';
+import {useAppDispatch} from '../redux/hooks';
 
 export function HistoryScreen(): ReactElement {
-  return <Screen />;
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {selection, selectPlace, clearSelection} = usePlaceSelection();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Screen>
+      <CurvedHeader title={t('history.title')} description={t('history.description')} />
+      <HistoryList onSelect={selectPlace} onClearAll={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <PromptSheet
+          isDestructive
+          icon={Trash}
+          title={t('history.confirm.title')}
+          description={t('history.confirm.description')}
+          actions={[{label: t('history.confirm.action'), onPress: () => dispatch(clearHistory())}]}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+      {selection && <PlaceSheet selection={selection} onClose={clearSelection} />}
+    </Screen>
+  );
 }
