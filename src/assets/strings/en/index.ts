@@ -1,5 +1,6 @@
 import {camera} from './camera';
 import {common} from './common';
+import {credits} from './credits';
 import {guidance} from './guidance';
 import {history} from './history';
 import {location} from './location';
@@ -8,6 +9,7 @@ import {narration} from './narration';
 import {nearby} from './nearby';
 import {onboarding} from './onboarding';
 import {place} from './place';
+import {privacy} from './privacy';
 import {settings} from './settings';
 import {storage} from './storage';
 import {unlock} from './unlock';
@@ -15,6 +17,7 @@ import {unlock} from './unlock';
 export const en = {
   camera,
   common,
+  credits,
   guidance,
   history,
   location,
@@ -23,6 +26,7 @@ export const en = {
   nearby,
   onboarding,
   place,
+  privacy,
   settings,
   storage,
   unlock,

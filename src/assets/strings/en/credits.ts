@@ -1,0 +1,31 @@
+export const credits = {
+  title: 'Data credits',
+  description: 'Who makes Yonder’s maps and stories',
+  openStreetMap: {
+    title: 'OpenStreetMap',
+    description:
+      'Places, buildings and paths: © OpenStreetMap contributors, under the Open Database License.',
+  },
+  wikipedia: {
+    title: 'Wikipedia',
+    description:
+      'Stories by Wikipedia’s contributors, shortened or adapted, under CC BY-SA 4.0. Each one links to its article.',
+  },
+  parkService: {
+    title: 'National Park Service',
+    description:
+      'Stories of US national parks and their places. The Service doesn’t endorse Yonder.',
+  },
+  naturalEarth: {
+    title: 'Natural Earth',
+    description: 'The outline of the world on the offline map, in the public domain.',
+  },
+  font: {
+    title: 'Plus Jakarta Sans',
+    description: 'The typeface, by Tokotype, under the SIL Open Font License.',
+  },
+  icons: {
+    title: 'Lucide',
+    description: 'The icons, by Lucide’s contributors, under the ISC License.',
+  },
+} as const;
