@@ -6,14 +6,14 @@ import {PromptSheet} from '../components/common/PromptSheet';
 import {Screen} from '../components/common/Screen';
 import {HistoryList} from '../components/history/HistoryList';
 import {PlaceSheet} from '../components/place/PlaceSheet';
-import {usePlaceSelection} from '../hooks/usePlaceSelection';
+import {useSelectedPlace} from '../hooks/useSelectedPlace';
 import {clearHistory} from '../redux/actions/historyActions';
 import {useAppDispatch} from '../redux/hooks';
 
 export function HistoryScreen(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {selection, selectPlace, clearSelection} = usePlaceSelection();
+  const {selection, selectPlace, clearSelection} = useSelectedPlace();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Screen>

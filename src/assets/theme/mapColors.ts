@@ -8,7 +8,7 @@ interface FootprintColors {
 export interface MapColors {
   land: string;
   water: string;
-  border: string;
+  coast: string;
   grid: string;
   building: FootprintColors;
   /** The side of a building, which gives it depth. */
@@ -19,7 +19,7 @@ export interface MapColors {
 export const lightMapColors: MapColors = {
   land: '#F3F5F2',
   water: '#BFE0EE',
-  border: '#CDD6D8',
+  coast: '#A5CFE2',
   grid: '#E8ECE9',
   building: {fill: '#E0E5E8', stroke: '#CFD7DC'},
   wall: '#C3CDD4',
@@ -37,7 +37,7 @@ export const lightMapColors: MapColors = {
 export const darkMapColors: MapColors = {
   land: '#111D36',
   water: '#060E1F',
-  border: '#2C3D62',
+  coast: '#2C3D62',
   grid: '#16243F',
   building: {fill: '#243455', stroke: '#2E4167'},
   wall: '#09122A',

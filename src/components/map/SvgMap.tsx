@@ -4,10 +4,12 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {type SharedValue, useAnimatedStyle} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import {computeWorldOffsetX, computeWorldSize, toWorldPoint} from '../../domain/map/projection';
+import {MAX_WORLD_OUTLINE_ZOOM} from '../../domain/map/worldOutline';
 import type {MapSize, MapViewport} from '../../models/map';
 import type {Building, Place} from '../../models/place';
 import type {MapMarker, MapRendererProps} from '../../services/device/map';
 import {Touchable} from '../common/Touchable';
+import {BaseLayer} from './BaseLayer';
 import {FootprintLayer} from './FootprintLayer';
 import {RouteLayer} from './RouteLayer';
 import {type MapCamera, toCamera, useMapCamera} from './useMapCamera';
@@ -96,14 +98,16 @@ export function SvgMap(props: SvgMapProps): ReactElement {
     const margin = isInteractive ? 2 * OVERSCAN : OVERSCAN / 2;
     return {width: size.width + margin, height: size.height + margin};
   }, [isInteractive, size]);
+  const backgroundColor = viewport.zoom <= MAX_WORLD_OUTLINE_ZOOM ? colors.water : colors.land;
   // A new canvas mounts with its transform; an updated one would show the old one for a frame.
   const canvasKey = `${viewport.center.lat},${viewport.center.lon},${viewport.zoom}`;
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={[styles.map, {backgroundColor: colors.land}]}>
+      <View collapsable={false} style={[styles.map, {backgroundColor}]}>
         <View style={[styles.canvas, {left: size.width / 2, top: size.height / 2}]}>
           <Canvas key={canvasKey} camera={camera} viewport={viewport} size={canvasSize}>
+            <BaseLayer viewport={viewport} size={canvasSize} />
             <FootprintLayer
               places={places}
               buildings={buildings}

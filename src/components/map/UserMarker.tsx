@@ -8,7 +8,7 @@ import type {MapMarker} from '../../services/device/map';
 const SIZE = 72;
 const COLOR = '#1479E0';
 /** Each step redraws the marker. */
-const HEADING_STEP_DEG = 10;
+export const HEADING_STEP_DEG = 10;
 
 function UserDot({headingDeg}: {headingDeg: number | null}): ReactElement {
   const gradientId = useId();

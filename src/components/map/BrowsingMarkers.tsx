@@ -1,0 +1,110 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {i18n} from '../../assets/strings/i18n';
+import {fontFamilies, MIN_TOUCH_SIZE, palette, radii} from '../../assets/theme/tokens';
+import {CAPTION_SIZE, CITY_SIZE, PIN_RADIUS} from '../../domain/map/captions';
+import type {MapPin} from '../../domain/map/clusters';
+import {createThemedStyles} from '../../hooks/useTheme';
+import type {City} from '../../models/map';
+import type {MapMarker} from '../../services/device/map';
+import {AppText} from '../common/AppText';
+import {Caption} from './Caption';
+import {PlacePin} from './PlacePin';
+
+const PIN_ANCHOR_Y = MIN_TOUCH_SIZE / 2;
+/** Leaves room for the count beside the pin. */
+const CLUSTER_WIDTH = 64;
+const MAX_SHOWN_COUNT = 99;
+const CITY_DOT_SIZE = 12;
+
+function PinView({pin, hasCaption}: {pin: MapPin; hasCaption: boolean}): ReactElement {
+  const styles = useStyles();
+  const placeCount = pin.cluster?.placeCount;
+  return (
+    <>
+      <PlacePin place={pin.place} />
+      {placeCount && (
+        <View style={styles.count}>
+          <AppText
+            variant="caption"
+            color="textInverse"
+            allowFontScaling={false}
+            style={styles.countText}>
+            {placeCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : placeCount}
+          </AppText>
+        </View>
+      )}
+      {hasCaption && (
+        <View style={styles.caption}>
+          <Caption>{pin.place.name}</Caption>
+        </View>
+      )}
+    </>
+  );
+}
+
+export function buildPinMarker(pin: MapPin, hasCaption: boolean, onPress: () => void): MapMarker {
+  const {coordinate, place, cluster} = pin;
+  const {name, featureType} = place;
+  const size = hasCaption
+    ? {width: CAPTION_SIZE.width, height: PIN_ANCHOR_Y + PIN_RADIUS + CAPTION_SIZE.height}
+    : {width: cluster ? CLUSTER_WIDTH : MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE};
+  const accessibilityLabel = cluster
+    ? i18n.t('map.cluster', {name, otherCount: cluster.placeCount - 1})
+    : i18n.t('map.pin', {name, featureType});
+  return {
+    key: `${place.id}:${cluster?.placeCount ?? hasCaption}`,
+    coordinate,
+    ...size,
+    anchorY: PIN_ANCHOR_Y,
+    view: <PinView pin={pin} hasCaption={hasCaption} />,
+    button: {accessibilityLabel, onPress},
+  };
+}
+
+function CityView({name}: {name: string}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.city}>
+      <View style={styles.cityDot} />
+      <Caption>{name}</Caption>
+    </View>
+  );
+}
+
+export function buildCityMarker(city: City, onPress: () => void): MapMarker {
+  return {
+    key: `city:${city.name}`,
+    coordinate: city,
+    ...CITY_SIZE,
+    anchorY: CITY_DOT_SIZE / 2,
+    view: <CityView name={city.name} />,
+    button: {accessibilityLabel: city.name, onPress},
+  };
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  count: {
+    position: 'absolute',
+    top: 0,
+    left: CLUSTER_WIDTH / 2 + 2,
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: 3,
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: palette.white,
+    backgroundColor: palette.navy,
+  },
+  countText: {fontFamily: fontFamilies.bold, fontSize: 11},
+  caption: {marginTop: PIN_RADIUS - PIN_ANCHOR_Y},
+  city: {alignItems: 'center', gap: 1},
+  cityDot: {
+    width: CITY_DOT_SIZE,
+    height: CITY_DOT_SIZE,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.accent,
+  },
+}));
