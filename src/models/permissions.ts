@@ -3,7 +3,8 @@ export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 
 export interface PermissionStatuses {
   camera: PermissionStatus;
-  location: PermissionStatus | 'approximate';
+  /** Only iOS reports `servicesDisabled` here; on Android a position watch does. */
+  location: PermissionStatus | 'approximate' | 'servicesDisabled';
 }
 
 export type PermissionName = keyof PermissionStatuses;

@@ -3,22 +3,13 @@ import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {setTimeout} from 'node:timers/promises';
 import {chromium} from 'playwright-core';
+import {findChromium} from '../../../dev/preview/findChromium';
 import {METRO_VARIABLES} from '../../../dev/preview/metro';
 import {PROJECT_DIRECTORY} from '../../../dev/server/binary';
-import {findExecutable} from '../../support/findExecutable';
 import {startTestServer} from '../../support/testServer';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const POLL_INTERVAL_MS = 250;
 const ACTION_TIMEOUT_MS = 60_000;
-
-function findChromium() {
-  const path = process.env.CHROMIUM_PATH ?? findExecutable(...CHROMIUM_NAMES);
-  if (!path) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-  return path;
-}
 
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
