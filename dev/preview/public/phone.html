@@ -23,6 +23,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/preview/index.app.bundle?platform=web&dev=true" defer></script>
+    <script src="/dev/preview/index.app.bundle?platform=web&dev=true&lazy=true" defer></script>
   </body>
 </html>
