@@ -38,6 +38,8 @@ pub struct Config {
     pub user_agent: String,
     /// `None` turns off on-demand coverage.
     pub overpass_url: Option<Url>,
+    /// Requests a day, over all processes.
+    pub overpass_daily_limit: i32,
     pub wikipedia: Option<WikipediaConfig>,
     pub nps: Option<NpsConfig>,
 }
@@ -110,6 +112,7 @@ impl Config {
                 .get("OVERPASS_URL")
                 .map(|value| parse_http_url("OVERPASS_URL", value))
                 .transpose()?,
+            overpass_daily_limit: variables.parse_or("OVERPASS_DAILY_LIMIT", "1000")?,
             wikipedia: read_wikipedia_config(&variables)?,
             nps: read_nps_config(&variables)?,
         })

@@ -5,8 +5,8 @@ use std::sync::Arc;
 use sqlx::PgPool;
 
 use crate::{
-    config::Config, coverage::Coverage, dataset_version::DatasetVersion,
-    http::rate_limit::RateLimits, jobs::JobQueue, places::ResponseCache, upstream,
+    config::Config, dataset_version::DatasetVersion, http::rate_limit::RateLimits, jobs::JobQueue,
+    places::ResponseCache, upstream,
 };
 
 pub type AppState = Arc<AppContext>;
@@ -15,7 +15,6 @@ pub struct AppContext {
     pub config: Config,
     pub pool: PgPool,
     pub dataset_version: DatasetVersion,
-    pub coverage: Coverage,
     pub responses: ResponseCache,
     pub jobs: JobQueue,
     pub upstream_client: reqwest::Client,
@@ -27,7 +26,6 @@ impl AppContext {
     pub fn new(config: Config, pool: PgPool) -> Result<Self, reqwest::Error> {
         Ok(Self {
             dataset_version: DatasetVersion::new(pool.clone()),
-            coverage: Coverage::new(pool.clone()),
             responses: ResponseCache::new(&config.http),
             jobs: JobQueue::new(pool.clone()),
             upstream_client: upstream::build_client(&config.user_agent)?,

@@ -1,6 +1,6 @@
 //! Finds the elements that are landmarks and assembles their shapes. Duplicates remain.
 
-use geo::{Centroid, MultiLineString, MultiPoint, MultiPolygon, Point};
+use geo::{Centroid, Coord, MultiLineString, MultiPoint};
 use rayon::prelude::*;
 
 use super::feature_type::{self as types, FeatureType, Form};
@@ -186,18 +186,11 @@ fn assemble_site(
 }
 
 fn list_member_points(shapes: &[Shape]) -> MultiPoint {
-    let points: Vec<Point> = shapes
-        .iter()
-        .filter_map(|shape| match shape {
-            Shape::Point(point) => Some(*point),
-            Shape::Line(lines) => lines.centroid(),
-            Shape::Area(polygons) => MultiPolygon::centroid(polygons),
-        })
-        .collect();
-    let reference_lon = points.first().map_or(0.0, |point| point.x());
+    let points: Vec<Coord> = shapes.iter().flat_map(Shape::list_coords).collect();
+    let reference_lon = points.first().map_or(0.0, |point| point.x);
     points
         .iter()
-        .map(|point| unwrap_longitude(point.0, reference_lon))
+        .map(|&point| unwrap_longitude(point, reference_lon))
         .collect()
 }
 

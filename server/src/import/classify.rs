@@ -10,7 +10,6 @@ const FORTIFICATION_RULES: &[Rule] = &[
     ("man_made", &["lighthouse"], types::LIGHTHOUSE),
     ("building", &["lighthouse"], types::LIGHTHOUSE),
     ("historic", &["lighthouse"], types::LIGHTHOUSE),
-    ("seamark:type", &["light_major"], types::LIGHTHOUSE),
     ("castle_type", &["palace", "stately"], types::PALACE),
     ("castle_type", &["manor"], types::MANOR),
     (
@@ -121,6 +120,7 @@ const WORSHIP_RULES: &[Rule] = &[
 const BUILDING_USE_RULES: &[Rule] = &[
     ("man_made", &["water_tower"], types::TOWER),
     ("building", &["tower"], types::TOWER),
+    ("building", &["ruins"], types::RUINS),
     ("building", &["castle"], types::CASTLE),
     ("tourism", &["gallery"], types::MUSEUM),
     ("leisure", &["stadium"], types::STADIUM),
@@ -138,6 +138,9 @@ const BUILDING_USE_RULES: &[Rule] = &[
 
 /// Objects that need an article or a heritage listing to count.
 const NOTABLE_ONLY_RULES: &[Rule] = &[
+    ("water", &["basin", "reflecting_pool"], types::POOL),
+    ("water", &["lake", "pond", "reservoir"], types::LAKE),
+    ("natural", &["beach"], types::BEACH),
     ("landuse", &["cemetery"], types::CEMETERY),
     ("amenity", &["grave_yard"], types::CEMETERY),
     ("boundary", &["protected_area"], types::NATURE_RESERVE),
@@ -175,13 +178,12 @@ const EXCLUSIONS: &[(&str, &[&str])] = &[
         "historic",
         &["boundary_stone", "milestone", "district", "film_location"],
     ),
-    ("garden:type", &["residential", "private"]),
+    ("garden:type", &["residential"]),
     ("tower:type", &["lighting"]),
     ("highway", &["bus_stop", "elevator"]),
     ("public_transport", &["platform", "stop_position"]),
     ("tourism", &["information"]),
     ("amenity", &["bench"]),
-    ("attraction", &["animal"]),
     ("location", &["indoor", "underground", "underwater"]),
     ("indoor", &["yes", "room", "area", "corridor"]),
 ];
@@ -217,7 +219,14 @@ fn match_rules(tags: &Tags, rules: &[Rule]) -> Option<FeatureType> {
 }
 
 fn is_excluded(tags: &Tags) -> bool {
-    tags.has("entrance") && !tags.has("historic")
+    let is_entrance = tags.has("entrance") && !tags.has("historic");
+    let is_office_wing = tags.has("building:part") && tags.has("office");
+    let is_radio_mast = tags.has_value("tower:type", &["communication"])
+        && !is_notable(tags)
+        && !tags.has("tourism");
+    is_entrance
+        || is_office_wing
+        || is_radio_mast
         || EXCLUSIONS
             .iter()
             .any(|(key, values)| tags.has_value(key, values))
@@ -236,11 +245,13 @@ fn refine_castle(feature_type: FeatureType, tags: &Tags) -> FeatureType {
     }
 }
 
-/// Mappers put `historic=monument` on any listed church or museum.
+/// Mappers put `historic=monument` on any listed church or museum, and `memorial` on a bridge.
 fn classify_monument(tags: &Tags) -> Option<FeatureType> {
-    let has_other_use =
-        tags.has_value("amenity", &["place_of_worship"]) || tags.has_value("tourism", &["museum"]);
-    match_rules(tags, MONUMENT_RULES).filter(|_| !(has_other_use && tags.has("building")))
+    let is_building_in_use = tags.has("building")
+        && (tags.has_value("amenity", &["place_of_worship"])
+            || tags.has_value("tourism", &["museum"]));
+    let has_other_use = is_building_in_use || tags.has_value("man_made", &["bridge"]);
+    match_rules(tags, MONUMENT_RULES).filter(|_| !has_other_use)
 }
 
 fn classify_ground(tags: &Tags) -> Option<FeatureType> {
@@ -294,9 +305,21 @@ fn classify_sight(tags: &Tags) -> Option<FeatureType> {
         Some("viewpoint") => Some(types::VIEWPOINT),
         Some("hotel" | "guest_house" | "hostel") => None,
         _ if is_historic_site => Some(types::HISTORIC_SITE),
-        _ => tags
-            .has_value("tourism", &["attraction"])
-            .then_some(types::ATTRACTION),
+        _ => classify_attraction(tags),
+    }
+}
+
+/// The tag is also put on cash machines, car parks, rides and the animals of a zoo.
+fn classify_attraction(tags: &Tags) -> Option<FeatureType> {
+    let is_facility = ["amenity", "attraction", "aeroway"]
+        .iter()
+        .any(|key| tags.has(key));
+    if !tags.has_value("tourism", &["attraction"]) || (is_facility && !is_notable(tags)) {
+        None
+    } else if tags.has_value("natural", &["beach"]) {
+        Some(types::BEACH)
+    } else {
+        Some(types::ATTRACTION)
     }
 }
 

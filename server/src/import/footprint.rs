@@ -8,7 +8,7 @@ use geo::{
     MapCoords, MultiLineString, MultiPolygon, Polygon, Simplify, Validation, unary_union,
 };
 
-use crate::osm::{Shape, normalize_longitude};
+use crate::osm::{Shape, normalize_longitude, unwrap_longitude};
 use crate::projection::Projection;
 
 pub const SIMPLIFICATION_TOLERANCE_M: f64 = 1.0;
@@ -72,17 +72,12 @@ pub fn unite_shapes(shapes: &[Shape], line_width_m: f64) -> Option<MultiPolygon>
         })
         .collect();
     let union = unary_union(&parts)
-        .map_coords(|coord| crate::osm::unwrap_longitude(projection.unproject(coord), origin.x));
+        .map_coords(|coord| unwrap_longitude(projection.unproject(coord), origin.x));
     (!union.0.is_empty()).then_some(union)
 }
 
 fn get_first_coord(shape: &Shape) -> Coord {
-    let coord = match shape {
-        Shape::Point(point) => Some(&point.0),
-        Shape::Line(lines) => lines.iter().flatten().next(),
-        Shape::Area(polygons) => polygons.iter().flat_map(Polygon::exterior).next(),
-    };
-    coord.copied().unwrap_or_default()
+    shape.list_coords().next().unwrap_or_default()
 }
 
 fn widen_lines(lines: &MultiLineString, width_m: f64) -> MultiPolygon {

@@ -9,9 +9,9 @@ use rstar::primitives::{GeomWithData, Rectangle};
 use rstar::{AABB, RTree};
 use rustc_hash::{FxHashMap, FxHashSet};
 
-use super::Landmark;
 use super::buildings::Building;
 use super::feature_type::{self as types, Form};
+use super::{Landmark, classify};
 use crate::osm::{Assembled, ElementId, Shape, Tags};
 use crate::places::model::{PlaceCategory, PlaceKind};
 use crate::projection::Projection;
@@ -55,6 +55,9 @@ pub fn resolve_hosted_nodes(landmarks: &mut Vec<Landmark>, buildings: &[Building
             && outline.unsigned_area() <= MAX_ADOPTED_AREA_M2
         {
             let landmark = &mut landmarks[index];
+            if landmark.feature_type == types::ATTRACTION {
+                landmark.feature_type = types::BUILDING;
+            }
             landmark.set_shape(Shape::Area(building.outline.clone().into()));
             landmark.outline_id = Some(building.id);
             landmark.is_clipped = building.is_clipped;
@@ -206,5 +209,7 @@ fn can_adopt_outline(landmark: &Landmark) -> bool {
         PlaceCategory::Building | PlaceCategory::Fort | PlaceCategory::Lighthouse
     ) || [types::TOWER, types::WINDMILL, types::MONUMENT]
         .contains(&feature_type);
-    is_structure && feature_type.form == Form::Solid
+    let is_notable_attraction =
+        feature_type == types::ATTRACTION && classify::is_notable(&landmark.tags);
+    (is_structure && feature_type.form == Form::Solid) || is_notable_attraction
 }

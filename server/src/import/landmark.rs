@@ -10,6 +10,8 @@ use crate::places::model::{PlaceCategory, PlaceKind};
 
 /// From this size, a memorial or a site without a building is grounds that one walks in.
 const MIN_GROUNDS_AREA_M2: f64 = 2500.0;
+/// The share of its elevation by which a peak is taken to rise above its surroundings.
+const PEAK_RELIEF_RATIO: f64 = 1.0 / 3.0;
 const MAX_TRANSLATION_SCORE: usize = 30;
 
 #[derive(Debug, Clone)]
@@ -74,7 +76,10 @@ impl Landmark {
 
     /// Whether one walks on it, as on a square or in a park, and not up to it.
     pub fn is_open_ground(&self) -> bool {
-        self.kind == PlaceKind::Area && self.feature_type.category != PlaceCategory::Fort
+        let is_water = [types::LAKE, types::POOL].contains(&self.feature_type);
+        self.kind == PlaceKind::Area
+            && self.feature_type.category != PlaceCategory::Fort
+            && !is_water
     }
 
     pub fn is_pier(&self) -> bool {
@@ -86,6 +91,11 @@ impl Landmark {
     }
 
     pub(super) fn estimate_height_m(&self) -> Option<f64> {
+        if self.feature_type == types::PEAK
+            && let Some(elevation_m) = self.tags.get_elevation_m()
+        {
+            return Some((elevation_m * PEAK_RELIEF_RATIO).round());
+        }
         // A monument that is a building, such as a mausoleum, is at least as tall as one.
         let is_roofed_monument =
             self.feature_type.category == PlaceCategory::Monument && self.tags.has("building");
@@ -142,10 +152,11 @@ fn classify_kind(
         && !tags.has("building")
         && !tags.has("building:part")
         && feature_type.form == Form::Solid
+        && feature_type != types::FOUNTAIN
         && feature_type.category != PlaceCategory::Building;
     let is_grounds = [types::FORT, types::CASTLE].contains(&feature_type)
         || tags.has("leisure")
-        || (footprint.area_m2 >= MIN_GROUNDS_AREA_M2 && !tags.has_value("natural", &["water"]));
+        || footprint.area_m2 >= MIN_GROUNDS_AREA_M2;
     if feature_type.form == Form::Ground || (is_unbuilt_area && is_grounds) {
         PlaceKind::Area
     } else {

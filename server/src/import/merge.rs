@@ -2,10 +2,10 @@
 
 use std::cmp::Reverse;
 
-use geo::{Distance, Euclidean};
+use geo::{Contains, Distance, Euclidean};
 use rustc_hash::FxHashMap;
 
-use super::feature_type::Form;
+use super::feature_type::{self as types, Form};
 use super::{Landmark, candidates, footprint, names};
 use crate::coverage::Cell;
 use crate::osm::Shape;
@@ -14,8 +14,9 @@ use crate::projection::Projection;
 
 /// The largest gap between two elements with the same name.
 const NAME_MATCH_DISTANCE_M: f64 = 30.0;
-/// The largest gap between a node and an element with the same Wikidata item.
-const WIKIDATA_MATCH_DISTANCE_M: f64 = 150.0;
+/// The same for a node, which is often placed roughly, and for a shared Wikidata item.
+const LOOSE_MATCH_DISTANCE_M: f64 = 120.0;
+const TOUCHING_DISTANCE_M: f64 = 1.0;
 /// A smaller landmark lies within one cell of its centre, so only those cells are searched.
 const MAX_LOCAL_AREA_M2: f64 = 20_000.0;
 
@@ -62,9 +63,12 @@ fn rank_landmark(landmark: &Landmark) -> impl Ord + use<> {
         Shape::Line(_) => 1,
         Shape::Point(_) => 2,
     };
+    let is_grounds = landmark.feature_type.form == Form::Ground
+        || (landmark.feature_type.category == PlaceCategory::Building
+            && !landmark.tags.has("building"));
     (
         shape_rank,
-        landmark.feature_type.form == Form::Ground,
+        is_grounds,
         Reverse(landmark.area_m2.to_bits()),
         !landmark.tags.has("wikidata"),
         landmark.id,
@@ -122,7 +126,12 @@ fn list_names(landmark: &Landmark) -> impl Iterator<Item = String> {
 
 fn list_labels(landmark: &Landmark) -> Vec<String> {
     let item = landmark.tags.get("wikidata").map(str::to_owned);
-    let mut labels: Vec<String> = list_names(landmark).chain(item).collect();
+    let bridge_label =
+        (landmark.feature_type == types::BRIDGE).then(|| types::BRIDGE.label.to_owned());
+    let mut labels: Vec<String> = list_names(landmark)
+        .chain(item)
+        .chain(bridge_label)
+        .collect();
     labels.sort_unstable();
     labels.dedup();
     labels
@@ -130,28 +139,44 @@ fn list_labels(landmark: &Landmark) -> Vec<String> {
 
 /// `candidate` ranks after `original`.
 fn is_duplicate(original: &Landmark, candidate: &Landmark) -> bool {
-    let has_same_name = list_names(original).any(|a| list_names(candidate).any(|b| a == b));
-    let max_distance_m = match (
-        original.tags.get("wikidata"),
-        candidate.tags.get("wikidata"),
-    ) {
-        (Some(a), Some(b)) if a != b => return false,
-        // A museum and its garden can share an item, and remain two things to point at.
-        (Some(_), Some(_)) if has_same_name || is_interchangeable(original, candidate) => {
-            WIKIDATA_MATCH_DISTANCE_M
-        }
-        _ if has_same_name && !is_namesake(original, candidate) => NAME_MATCH_DISTANCE_M,
-        _ => return false,
+    let Some(max_distance_m) = choose_match_distance_m(original, candidate) else {
+        return is_road_on_bridge(original, candidate);
     };
     let projection = Projection::new(candidate.center);
     let [a, b] = [original, candidate].map(|l| footprint::project_shape(&l.shape, &projection));
     Euclidean.distance(&a, &b) <= max_distance_m
 }
 
-fn is_interchangeable(original: &Landmark, candidate: &Landmark) -> bool {
+/// Returns `None` if the two are different things however near they are.
+fn choose_match_distance_m(original: &Landmark, candidate: &Landmark) -> Option<f64> {
+    let has_same_name = list_names(original).any(|a| list_names(candidate).any(|b| a == b));
     let [a, b] = [original.feature_type, candidate.feature_type];
-    (candidate.is_node() && (a.category == b.category || b.is_generic()))
-        || (a == b && a.form == Form::Linear)
+    match (
+        original.tags.get("wikidata"),
+        candidate.tags.get("wikidata"),
+    ) {
+        (Some(item), Some(other_item)) if item != other_item => None,
+        (Some(_), Some(_)) => {
+            // A museum and its garden can share an item, and remain two things to point at.
+            let is_marker = candidate.is_node() && (a.category == b.category || b.is_generic());
+            if has_same_name || is_marker || (a == b && a.form == Form::Linear) {
+                Some(LOOSE_MATCH_DISTANCE_M)
+            } else {
+                (a == b).then_some(TOUCHING_DISTANCE_M)
+            }
+        }
+        _ if !has_same_name || is_namesake(original, candidate) => None,
+        _ if candidate.is_node() && !b.is_exhibit() => Some(LOOSE_MATCH_DISTANCE_M),
+        _ => Some(NAME_MATCH_DISTANCE_M),
+    }
+}
+
+/// A bridge's outline and its road often have different forms of the name.
+fn is_road_on_bridge(original: &Landmark, candidate: &Landmark) -> bool {
+    original.feature_type == types::BRIDGE
+        && candidate.feature_type == types::BRIDGE
+        && matches!(candidate.shape, Shape::Line(_))
+        && matches!(&original.shape, Shape::Area(outline) if outline.contains(&candidate.center))
 }
 
 /// A saint's statue beside the saint's church, or the square that is named after the church.

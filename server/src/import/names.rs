@@ -5,13 +5,7 @@ use unicode_normalization::char::is_combining_mark;
 
 use crate::osm::Tags;
 
-const NAME_KEYS: [&str; 5] = [
-    "name",
-    "name:en",
-    "official_name",
-    "int_name",
-    "seamark:name",
-];
+const NAME_KEYS: [&str; 4] = ["name", "name:en", "official_name", "int_name"];
 
 /// "Bridge" in the languages that write it as the first or last word of a name.
 const BRIDGE_WORDS: [&str; 16] = [

@@ -10,6 +10,7 @@ use tokio_util::{sync::CancellationToken, task::TaskTracker};
 
 pub use self::{queue::JobQueue, worker::run_worker};
 use crate::{
+    coverage::TileJob,
     database,
     sources::{nps, wikipedia},
     state::AppState,
@@ -82,6 +83,9 @@ pub async fn run_workers(state: &AppState, shutdown: &CancellationToken) {
     if state.config.nps.is_some() {
         workers.spawn(run_worker::<nps::NpsJob>(state.clone(), shutdown.clone()));
         workers.spawn(nps::run_scheduler(state.clone(), shutdown.clone()));
+    }
+    if state.config.overpass_url.is_some() {
+        workers.spawn(run_worker::<TileJob>(state.clone(), shutdown.clone()));
     }
     workers.close();
     workers.wait().await;

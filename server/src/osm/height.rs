@@ -7,12 +7,19 @@ const INCHES_PER_FOOT: f64 = 12.0;
 const LEVEL_HEIGHT_M: f64 = 3.2;
 /// A larger value is an altitude or a typing error.
 const MAX_HEIGHT_M: f64 = 1000.0;
+const MAX_ELEVATION_M: f64 = 9000.0;
 
 impl Tags {
     pub fn get_height_m(&self) -> Option<f64> {
         ["height", "building:height"]
             .into_iter()
             .find_map(|key| parse_height_m(self.get(key)?))
+    }
+
+    /// Metres above sea level, for a point above it.
+    pub fn get_elevation_m(&self) -> Option<f64> {
+        let (elevation_m, unit) = split_number(self.get("ele")?)?;
+        (matches!(unit, "" | "m") && elevation_m <= MAX_ELEVATION_M).then_some(elevation_m)
     }
 
     pub fn estimate_height_from_levels_m(&self) -> Option<f64> {

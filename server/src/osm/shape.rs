@@ -3,7 +3,7 @@
 //! Coordinates are degrees with the longitude in `x`. Longitudes are continuous within one shape,
 //! so a shape across the antimeridian extends beyond ±180°.
 
-use geo::{Area, Contains, InteriorPoint};
+use geo::{Area, Contains, CoordsIter, InteriorPoint};
 use geo::{Coord, LineString, MultiLineString, MultiPolygon, Point, Polygon};
 use rustc_hash::FxHashMap;
 
@@ -14,6 +14,16 @@ pub enum Shape {
     Point(Point),
     Line(MultiLineString),
     Area(MultiPolygon),
+}
+
+impl Shape {
+    pub fn list_coords(&self) -> Box<dyn Iterator<Item = Coord> + '_> {
+        match self {
+            Self::Point(point) => Box::new(point.coords_iter()),
+            Self::Line(lines) => Box::new(lines.coords_iter()),
+            Self::Area(polygons) => Box::new(polygons.coords_iter()),
+        }
+    }
 }
 
 /// A geometry, and whether the extract lacked some of its nodes or members.
@@ -64,7 +74,7 @@ impl OsmData {
     /// Joins the member ways of `relation` into polygons, the largest first.
     ///
     /// Nesting decides which rings are holes, because roles are often missing or wrong. A ring
-    /// with a gap is closed by a straight line.
+    /// with a gap is closed by a straight line, unless the extract lacks most of the members.
     pub fn assemble_multipolygon(&self, relation: &Relation) -> Option<Assembled<MultiPolygon>> {
         let mut way_ids: Vec<i64> = relation
             .members
@@ -78,14 +88,21 @@ impl OsmData {
 
         let mut is_clipped = false;
         let mut paths = Vec::new();
-        for way_id in way_ids {
+        for &way_id in &way_ids {
             let path = self.find_way(way_id).map(|way| self.find_positions(way));
             is_clipped |= path.as_ref().is_none_or(|path| path.is_clipped);
             paths.extend(path.map(|path| path.geometry).filter(|path| path.len() > 1));
         }
 
         let reference_lon = paths.first()?.first()?.to_coord().x;
-        let rings = join_rings(paths)
+        let has_most_members = paths.len() * 2 >= way_ids.len();
+        let (mut rings, open_chains): (Vec<_>, Vec<_>) = join_paths(paths)
+            .into_iter()
+            .partition(|chain| chain.first() == chain.last());
+        if has_most_members {
+            rings.extend(bridge_gaps(open_chains));
+        }
+        let rings = rings
             .into_iter()
             .map(|ring| Polygon::new(to_line(&ring, reference_lon), Vec::new()))
             .filter(|ring| is_ring(ring.exterior()));
@@ -119,8 +136,8 @@ fn is_ring(line: &LineString) -> bool {
     line.0.len() > 3
 }
 
-/// Concatenates paths that share an endpoint. Open chains are then joined end to nearest end.
-fn join_rings(paths: Vec<Vec<Position>>) -> Vec<Vec<Position>> {
+/// Concatenates paths that share an endpoint.
+fn join_paths(paths: Vec<Vec<Position>>) -> Vec<Vec<Position>> {
     let mut indexes_by_endpoint: FxHashMap<Position, Vec<usize>> = FxHashMap::default();
     for (index, path) in paths.iter().enumerate() {
         if path.first() != path.last() {
@@ -153,12 +170,7 @@ fn join_rings(paths: Vec<Vec<Position>>) -> Vec<Vec<Position>> {
         }
         chains.push(chain);
     }
-
-    let (mut rings, open_chains): (Vec<_>, Vec<_>) = chains
-        .into_iter()
-        .partition(|chain| chain.first() == chain.last());
-    rings.extend(bridge_gaps(open_chains));
-    rings
+    chains
 }
 
 /// Extends each chain by the nearest other chain until its own start is nearer.

@@ -21,7 +21,7 @@ use super::{
 };
 use crate::{
     coordinate::Coordinate,
-    coverage::CoverageStatus,
+    coverage::{self, CoverageStatus},
     http::{
         error::{ApiError, Problem},
         extract::{LanguageParameter, QueryParameters},
@@ -128,7 +128,7 @@ async fn get_body(
     if let Some(body) = state.responses.get(&key).await {
         return Ok(body);
     }
-    key.has_pending_tiles = check_coverage(state, circle).await?;
+    key.has_pending_tiles = check_coverage(state, client, circle).await?;
     let load = async {
         match &key.resource {
             Resource::Places(language) => load_places(state, client, &key, language).await,
@@ -139,9 +139,13 @@ async fn get_body(
 }
 
 /// Returns whether parts of a covered circle are still loading.
-async fn check_coverage(state: &AppState, circle: Circle) -> Result<bool, ApiError> {
+async fn check_coverage(
+    state: &AppState,
+    client: Client,
+    circle: Circle,
+) -> Result<bool, ApiError> {
     let center = geo::Point::from(circle.center).0;
-    match state.coverage.check_circle(center, circle.radius_m).await? {
+    match coverage::check_circle(state, client, center, circle.radius_m).await? {
         CoverageStatus::Covered { has_pending_tiles } => Ok(has_pending_tiles),
         CoverageStatus::Loading {
             retry_after_seconds,
