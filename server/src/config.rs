@@ -42,6 +42,8 @@ pub struct Config {
     pub overpass_daily_limit: i32,
     pub wikipedia: Option<WikipediaConfig>,
     pub nps: Option<NpsConfig>,
+    /// The largest extract that `import` downloads.
+    pub max_download_bytes: u64,
 }
 
 #[derive(Clone)]
@@ -115,6 +117,8 @@ impl Config {
             overpass_daily_limit: variables.parse_or("OVERPASS_DAILY_LIMIT", "1000")?,
             wikipedia: read_wikipedia_config(&variables)?,
             nps: read_nps_config(&variables)?,
+            max_download_bytes: u64::from(variables.parse_or::<u32>("MAX_DOWNLOAD_MB", "4096")?)
+                << 20,
         })
     }
 }

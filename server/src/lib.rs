@@ -5,6 +5,7 @@ pub mod coordinate;
 pub mod coverage;
 pub mod database;
 pub mod dataset_version;
+pub mod download;
 pub mod http;
 pub mod import;
 pub mod jobs;

@@ -1,7 +1,7 @@
 use std::{error::Error, path::PathBuf, process::ExitCode};
 
 use clap::{Parser, Subcommand};
-use yonder_server::{config::Config, database, http, import, logging, server, sources};
+use yonder_server::{config::Config, database, download, http, import, logging, server, sources};
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -50,9 +50,13 @@ fn run_command(command: Command) -> Result<(), Box<dyn Error>> {
             Command::Migrate => database::open_pool(&config.database).await?.close().await,
             Command::Import { extract } => {
                 let pool = database::open_pool(&config.database).await?;
-                let summary =
-                    import::import_file(&pool, extract.as_ref(), &import::create_progress_bar())
+                let progress = import::create_progress_bar();
+                let client = reqwest::Client::builder().user_agent(&config.user_agent);
+                let file =
+                    download::fetch_extract(&extract, client, config.max_download_bytes, &progress)
                         .await?;
+                let summary = import::import_file(&pool, file.as_ref(), &progress).await?;
+                progress.finish_and_clear();
                 println!("{summary}");
             }
             Command::ImportSources { file } => {

@@ -1,6 +1,7 @@
 //! Tests against a real PostgreSQL server, which `DATABASE_URL` locates.
 #![allow(clippy::unwrap_used, reason = "a panic is how a test helper fails")]
 
+mod download;
 mod http;
 mod routing;
 mod support;
