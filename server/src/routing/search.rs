@@ -101,9 +101,9 @@ pub fn find_path(graph: &Graph, start: Snap, goal: Snap) -> Option<Path> {
 fn list_approaches(graph: &Graph, snap: Snap, is_departure: bool) -> FxHashMap<VertexId, Approach> {
     let profile = get_way(graph, snap).0;
     let outward_lines: Vec<(VertexId, Vec<Coord>)> = match snap.anchor {
-        Anchor::Area(area) => (area.vertex_ids.iter())
-            .filter(|&&id| area.surface.can_cross(snap.point, graph.get_position(id)))
-            .map(|&id| (id, vec![snap.point, graph.get_position(id)]))
+        Anchor::Area(area) => area
+            .list_visible_vertices(snap.point)
+            .map(|id| (id, vec![snap.point, graph.get_position(id)]))
             .collect(),
         Anchor::Edge {
             edge_id,

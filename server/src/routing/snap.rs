@@ -77,9 +77,8 @@ impl Endpoint {
         max_distance_m: f64,
         accept: impl Fn(ComponentId) -> bool,
     ) -> Option<Snap<'_>> {
-        if let Some(snap) = self
-            .list_area_snaps(graph)
-            .find(|snap| accept(snap.component_id))
+        if let Some(snap) =
+            list_area_snaps(graph, self.point).find(|snap| accept(snap.component_id))
         {
             return Some(snap);
         }
@@ -110,7 +109,12 @@ impl Endpoint {
                     off_path_m,
                 };
                 if off_path_m <= self.position_error_m || !is_obstructed(graph, self.point, point) {
-                    return Some(snap);
+                    let is_outline = graph.get_edge(edge_id).profile.kind.is_area();
+                    return Some(if is_outline {
+                        enter_area(graph, snap)
+                    } else {
+                        snap
+                    });
                 }
                 nearest.get_or_insert(snap);
             }
@@ -123,30 +127,35 @@ impl Endpoint {
             !graph.get_component(id).is_fragment
         })
     }
+}
 
-    fn list_area_snaps(self, graph: &Graph) -> impl Iterator<Item = Snap<'_>> {
-        let point = self.point;
-        graph
-            .areas
-            .locate_all_at_point(point)
-            .filter_map(move |entry| {
-                let area = &entry.data;
-                if area.profile.is_enclosed || !area.surface.contains(point) {
-                    return None;
-                }
-                let &vertex_id = area
-                    .vertex_ids
-                    .iter()
-                    .find(|&&id| area.surface.can_cross(point, graph.get_position(id)))?;
-                let component_id = graph.get_component_id(vertex_id);
-                Some(Snap {
-                    point,
-                    anchor: Anchor::Area(area),
-                    component_id,
-                    off_path_m: 0.0,
-                })
+fn list_area_snaps(graph: &Graph, point: Coord) -> impl Iterator<Item = Snap<'_>> {
+    let areas = graph
+        .areas
+        .locate_all_at_point(point)
+        .map(|entry| &entry.data);
+    areas
+        .filter(|area| !area.profile.is_enclosed)
+        .filter_map(move |area| {
+            let point = area.surface.find_clear_point(point)?;
+            let component_id = graph.get_component_id(area.list_visible_vertices(point).next()?);
+            Some(Snap {
+                point,
+                anchor: Anchor::Area(area),
+                component_id,
+                off_path_m: 0.0,
             })
-    }
+        })
+}
+
+/// Moves a snap on the outline of an area onto its surface, from where it can be crossed.
+fn enter_area<'a>(graph: &'a Graph, snap: Snap<'a>) -> Snap<'a> {
+    list_area_snaps(graph, snap.point)
+        .find(|area_snap| area_snap.component_id == snap.component_id)
+        .map_or(snap, |area_snap| Snap {
+            off_path_m: snap.off_path_m,
+            ..area_snap
+        })
 }
 
 pub fn is_obstructed(graph: &Graph, start: Coord, end: Coord) -> bool {

@@ -6,11 +6,14 @@ use rstar::{AABB, RTree};
 use rustc_hash::FxHashMap;
 
 use super::builder::{GraphBuilder, project_line};
-use super::surface::{Surface, Waypoint};
+use super::surface::{OUTLINE_TOLERANCE_M, Surface, Waypoint};
 use super::{Area, IndexedSegment, NameId, VertexId};
 use crate::osm::Position;
 use crate::routing::feature::{WalkArea, WayKind};
 use crate::routing::plane::measure_turn;
+
+/// Crossings grow with the square of this count. The outline stays walkable beyond it.
+const MAX_WAYPOINT_COUNT: usize = 250;
 
 pub fn count_outline_uses(areas: &[&WalkArea]) -> FxHashMap<Position, u32> {
     let mut use_counts = FxHashMap::default();
@@ -52,13 +55,11 @@ pub fn add_area<'a>(
         for vertex_id in [edge.start, edge.end] {
             let position = builder.positions[vertex_id as usize];
             if !builder.blocked_vertex_ids.contains(&vertex_id) && surface.contains(position) {
-                waypoints.push((
+                waypoints.push(Waypoint {
                     vertex_id,
-                    Waypoint {
-                        position,
-                        corner_neighbors: None,
-                    },
-                ));
+                    position,
+                    corner_neighbors: None,
+                });
             }
         }
     }
@@ -73,27 +74,34 @@ pub fn add_area<'a>(
         };
         waypoints.extend(outline.add_to(builder, segments));
     }
-    // The stable sort keeps the first entry of a vertex, which is the one without a tangent rule.
-    waypoints.sort_by_key(|&(vertex_id, _)| vertex_id);
-    waypoints.dedup_by_key(|&mut (vertex_id, _)| vertex_id);
-    let (vertex_ids, waypoints): (Vec<_>, Vec<_>) = waypoints.into_iter().unzip();
+    // Of two entries for a vertex, and of too many waypoints, corners are dropped first.
+    waypoints.sort_by_key(|waypoint| (waypoint.vertex_id, waypoint.corner_neighbors.is_some()));
+    waypoints.dedup_by_key(|waypoint| waypoint.vertex_id);
+    waypoints.sort_by_key(|waypoint| waypoint.corner_neighbors.is_some());
+    waypoints.truncate(MAX_WAYPOINT_COUNT);
 
     for (first, second) in surface.find_crossings(&waypoints) {
-        let points = [waypoints[first].position, waypoints[second].position];
         builder.add_edge(
-            (vertex_ids[first], vertex_ids[second]),
-            &points,
+            (first.vertex_id, second.vertex_id),
+            &[first.position, second.position],
             area.profile,
             name_id,
         );
     }
-    let data = Area {
-        surface,
-        profile: area.profile,
-        name_id,
-        vertex_ids,
+    let margin = Coord {
+        x: OUTLINE_TOLERANCE_M,
+        y: OUTLINE_TOLERANCE_M,
     };
-    Some(GeomWithData::new(Rectangle::from_aabb(envelope), data))
+    let bounds = Rectangle::from_corners(envelope.lower() - margin, envelope.upper() + margin);
+    Some(GeomWithData::new(
+        bounds,
+        Area {
+            surface,
+            profile: area.profile,
+            name_id,
+            waypoints,
+        },
+    ))
 }
 
 /// One projected ring of an area. Ring 0 is the exterior.
@@ -110,7 +118,7 @@ impl Outline<'_> {
         &self,
         builder: &mut GraphBuilder,
         segments: &mut RTree<IndexedSegment>,
-    ) -> Vec<(VertexId, Waypoint)> {
+    ) -> Vec<Waypoint> {
         let points = &self.ring.0;
         let is_surface_on_left = self.ring.is_ccw() == (self.ring_index == 0);
         let mut waypoints = Vec::new();
@@ -133,14 +141,12 @@ impl Outline<'_> {
                 let vertex_id = known_id.unwrap_or_else(|| builder.add_vertex(point));
                 builder.outline_vertex_ids.insert(*position, vertex_id);
                 splits.push((index, vertex_id));
-                let corner_neighbors = (!is_entrance).then_some([previous, next]);
-                waypoints.push((
+                let corner_neighbors = (is_corner && !is_entrance).then_some([previous, next]);
+                waypoints.push(Waypoint {
                     vertex_id,
-                    Waypoint {
-                        position: point,
-                        corner_neighbors,
-                    },
-                ));
+                    position: point,
+                    corner_neighbors,
+                });
             }
         }
         splits.push((points.len() - 1, splits[0].1));

@@ -12,6 +12,7 @@ use rstar::RTree;
 use rstar::primitives::{GeomWithData, Line, Rectangle};
 
 pub use self::components::Component;
+use self::surface::Waypoint;
 pub use self::surface::{Surface, crosses_any};
 use super::feature::{WalkFeature, WayProfile};
 use super::tile::Tile;
@@ -46,7 +47,7 @@ pub struct Area {
     pub surface: Surface,
     pub profile: WayProfile,
     pub name_id: Option<NameId>,
-    pub vertex_ids: Vec<VertexId>,
+    waypoints: Vec<Waypoint>,
 }
 
 pub struct Graph {
@@ -120,6 +121,15 @@ impl Graph {
             + self.names.len() * NAME_BYTES
             + (self.segments.size() + self.barriers.size()) * TREE_ENTRY_BYTES
             + area_bytes
+    }
+}
+
+impl Area {
+    /// Returns the vertices that a shortest route from or to `point` may cross straight to.
+    pub fn list_visible_vertices(&self, point: Coord) -> impl Iterator<Item = VertexId> {
+        self.surface
+            .list_visible(point, &self.waypoints)
+            .map(|waypoint| waypoint.vertex_id)
     }
 }
 

@@ -162,3 +162,23 @@ async fn a_closed_pedestrian_street_is_not_an_area() {
         [(0, 20), (0, 0), (20, 0)]
     );
 }
+
+#[tokio::test]
+async fn crosses_a_square_from_a_point_on_its_outline() {
+    let town = draw_square(PLAZA).serve().await;
+
+    assert_eq!(
+        town.walk((100, 30), (-50, 0)).await.points,
+        [(100, 30), (0, 0), (-50, 0)]
+    );
+}
+
+#[tokio::test]
+async fn crosses_a_square_to_a_destination_beside_it() {
+    let town = draw_square(PLAZA).serve().await;
+
+    assert_eq!(
+        town.walk((0, 0), (110, 30)).await.points,
+        [(0, 0), (100, 30), (110, 30)]
+    );
+}
