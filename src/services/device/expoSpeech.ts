@@ -18,12 +18,17 @@ interface ExpoSpeechOptions {
 }
 
 export function createExpoSpeech({speech, audio, platform, region}: ExpoSpeechOptions): Speech {
+  // On Android, expo-audio does nothing for speech, and switches a call to the loudspeaker.
+  const hasAudioSession = platform === 'ios';
   const workingVoices = new Map<string, ExpoSpeech.Voice>();
   let utteranceCount = 0;
   let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** expo-speech sets no iOS audio category, and the default one is silent on the lock screen. */
   async function acquireAudioSession(): Promise<void> {
+    if (!hasAudioSession) {
+      return;
+    }
     utteranceCount++;
     clearTimeout(releaseTimer);
     await audio.setAudioModeAsync({
@@ -35,7 +40,7 @@ export function createExpoSpeech({speech, audio, platform, region}: ExpoSpeechOp
   }
 
   function releaseAudioSession(): void {
-    if (--utteranceCount === 0) {
+    if (hasAudioSession && --utteranceCount === 0) {
       releaseTimer = setTimeout(
         // iOS refuses while other audio of the app plays, and then nothing needs releasing.
         () => audio.setIsAudioActiveAsync(false).catch(() => undefined),
