@@ -1,0 +1,46 @@
+/** A long computation that yields between short steps, so that its caller can spread it over frames. */
+export type SteppedTask<Result> = Generator<void, Result, void>;
+
+/** With the step that overruns it, a slice stays within a 16 ms frame. */
+const SLICE_DURATION_MS = 6;
+
+export function* forEachInSteps<Item>(
+  items: readonly Item[],
+  itemsPerStep: number,
+  processItem: (item: Item) => void,
+): SteppedTask<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += itemsPerStep) {
+    items.slice(startIndex, startIndex + itemsPerStep).forEach(item => processItem(item));
+    yield;
+  }
+}
+
+export function runToCompletion<Result>(task: SteppedTask<Result>): Result {
+  let step = task.next();
+  while (!step.done) {
+    step = task.next();
+  }
+  return step.value;
+}
+
+/** Runs the first slice at once and the others from timers. Returns a function that cancels the rest. */
+export function runInSlices<Result>(
+  task: SteppedTask<Result>,
+  onComplete: (result: Result) => void,
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function runSlice(): void {
+    const deadlineMs = performance.now() + SLICE_DURATION_MS;
+    let step = task.next();
+    while (!step.done && performance.now() < deadlineMs) {
+      step = task.next();
+    }
+    if (step.done) {
+      onComplete(step.value);
+    } else {
+      timer = setTimeout(runSlice, 0);
+    }
+  }
+  runSlice();
+  return () => clearTimeout(timer);
+}
