@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, palette, radii, spacing} from '../../assets/theme/tokens';
+import {MIN_TOUCH_SIZE, palette, radii, spacing, typography} from '../../assets/theme/tokens';
 import type {Place} from '../../models/place';
 import {AppText} from '../common/AppText';
 import {CategoryBadge} from '../common/CategoryBadge';
@@ -10,12 +10,20 @@ import {Touchable, type TouchableProps} from '../common/Touchable';
 export const MAX_LABEL_FONT_SCALE = 1.3;
 export const MAX_LABEL_WIDTH = 248;
 
+export function getPlateHeight(fontScale: number): number {
+  const textHeight = typography.label.lineHeight + typography.caption.lineHeight;
+  const scale = Math.min(Math.max(fontScale, 1), MAX_LABEL_FONT_SCALE);
+  return Math.ceil(textHeight * scale) + 2 * spacing.xs;
+}
+
 interface LabelPlateProps {
   place: Place;
   /** The formatted distance. */
   distance: string;
   /** Teal instead of navy: the aimed place, or the destination. */
   isHighlighted?: boolean;
+  /** A greyer, more translucent plate: the place is occluded. */
+  isDimmed?: boolean;
   /** Makes the icon and text a button. */
   button?: Omit<TouchableProps, 'style' | 'children'>;
   /** A trailing control. */
@@ -27,6 +35,7 @@ export function LabelPlate({
   place,
   distance,
   isHighlighted,
+  isDimmed,
   button,
   children,
 }: LabelPlateProps): ReactElement {
@@ -37,7 +46,9 @@ export function LabelPlate({
   } as const;
   const content = (
     <>
-      <CategoryBadge place={place} size={32} />
+      <View style={isDimmed && styles.dimmedBadge}>
+        <CategoryBadge place={place} size={32} />
+      </View>
       <View style={styles.text}>
         <AppText variant="label" {...textProps}>
           {place.name}
@@ -50,7 +61,7 @@ export function LabelPlate({
   );
   const bodyStyle = [styles.body, !children && styles.bodyAlone];
   return (
-    <View style={[styles.plate, isHighlighted && styles.highlighted]}>
+    <View style={[styles.plate, isHighlighted && styles.highlighted, isDimmed && styles.dimmed]}>
       {button ? (
         <Touchable {...button} style={bodyStyle}>
           {content}
@@ -73,6 +84,9 @@ const styles = StyleSheet.create({
     boxShadow: '0 3px 10px rgba(7, 25, 82, 0.3)',
   },
   highlighted: {backgroundColor: palette.deepTeal},
+  // Still gives white text a contrast of 4.5:1 over a white sky.
+  dimmed: {backgroundColor: 'rgba(58, 62, 84, 0.76)', boxShadow: []},
+  dimmedBadge: {opacity: 0.6},
   body: {
     minHeight: MIN_TOUCH_SIZE,
     flexShrink: 1,

@@ -1,1 +1,40 @@
-export const camera = {} as const;
+export const camera = {
+  identify: 'Identify',
+  identifyHint: 'Names the landmark that the camera points at',
+  tapToIdentify: 'Tap to identify',
+  youAreHere: "You're here: {{name}}",
+  placeSummary: '{{name}}, {{distance}}',
+  occludedPlaceSummary: '{{name}}, {{distance}}, behind buildings',
+  labelHint: 'Opens its story',
+  walkTo: 'Walk to {{name}}',
+  moreLabels: '{{total}} more with Explorer',
+  manyMoreLabels: '{{total}}+ more with Explorer',
+  nearby: 'Nearby',
+  history: 'History',
+  settings: 'Settings',
+  noPlaces: 'No named places within 3 km',
+  weakGps: 'Weak GPS signal — names may be off',
+  noHeading: 'No compass reading yet. Nearby lists the places around you.',
+  noCandidate: {
+    left: 'No landmark this way. {{name}} is {{distance}} to your left.',
+    right: 'No landmark this way. {{name}} is {{distance}} to your right.',
+    behind: 'No landmark this way. {{name}} is {{distance}} behind you.',
+  },
+  calibration: {
+    title: 'Wave phone in a figure-eight',
+    description: 'That resets the compass. Keep away from cars, railings and magnets.',
+  },
+  headingCorrection: {
+    summary: 'Compass adjusted {{degrees}}°',
+    reset: 'Reset',
+    resetLabel: 'Reset the compass adjustment',
+  },
+  permission: {
+    title: 'Yonder needs your camera',
+    description: 'It shows names over what you see, and records nothing. Nearby works without it.',
+    allow: 'Allow camera',
+  },
+  compass: {
+    points: {n: 'N', ne: 'NE', e: 'E', se: 'SE', s: 'S', sw: 'SW', w: 'W', nw: 'NW'},
+  },
+} as const;

@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {radii, SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
+import {useServices} from '../../context/ServicesContext';
+import {type LocationProblemView, useLocationProblem} from '../../hooks/useLocationProblem';
+import {requestPermission} from '../../redux/actions/permissionActions';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {selectCameraPermission} from '../../redux/slices/permissionsSlice';
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {Card} from '../common/Card';
+import {IconDisc} from '../common/IconDisc';
+
+function useCameraProblem(): LocationProblemView {
+  const {t} = useTranslation();
+  const {permissions} = useServices();
+  const dispatch = useAppDispatch();
+  const canRequest = useAppSelector(selectCameraPermission) === 'denied';
+  const allow = {
+    label: t('camera.permission.allow'),
+    onPress: () => dispatch(requestPermission('camera')),
+  };
+  const openSettings = {label: t('common.openSettings'), onPress: permissions.openAppSettings};
+  return {
+    title: t('camera.permission.title'),
+    description: t('camera.permission.description'),
+    remedies: canRequest ? [allow, openSettings] : [openSettings],
+  };
+}
+
+/** Explains the missing location, or else the missing camera, and offers each remedy. */
+export function PermissionPrompt(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const locationProblem = useLocationProblem();
+  const cameraProblem = useCameraProblem();
+  const {title, description, remedies} = locationProblem ?? cameraProblem;
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <IconDisc icon={locationProblem ? MapPinOff : CameraOff} size={52} />
+          <AppText
+            variant="heading"
+            accessibilityRole="header"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        <AppText color="textSecondary">{description}</AppText>
+        <View style={styles.actions}>
+          {remedies.map((remedy, index) => (
+            <Button
+              key={remedy.label}
+              variant={index === 0 ? 'primary' : 'secondary'}
+              isCompact
+              {...remedy}
+            />
+          ))}
+          {locationProblem && (
+            <Button
+              variant="link"
+              isCompact
+              icon={MapIcon}
+              label={t('location.browseMap')}
+              onPress={() => navigation.navigate('Map')}
+            />
+          )}
+        </View>
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.sm,
+  },
+  card: {gap: spacing.md, padding: spacing.xl, borderRadius: radii.lg},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  title: {flex: 1},
+  actions: {gap: spacing.sm, marginTop: spacing.xs},
+});

@@ -1,0 +1,113 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {palette, radii, spacing} from '../../assets/theme/tokens';
+import type {Target} from '../../domain/identification/target';
+import type {VerticalRange} from '../../domain/labels/labelRows';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useDistanceFormatter} from '../../hooks/useDistanceFormatter';
+import {useViewport} from '../../hooks/useViewport';
+import {Touchable} from '../common/Touchable';
+import {CameraPill} from './CameraPill';
+
+const SIZE = 88;
+const HINT_HEIGHT = 44;
+/** A shorter screen needs the hint's space for labels. */
+const MIN_HINT_SCREEN_HEIGHT = 640;
+const TRANSITION = {duration: 160};
+
+/** Returns the heights that the reticle and its hint take, which labels avoid. */
+export function getReticleRange(screenHeight: number): VerticalRange {
+  const hintHeight = screenHeight >= MIN_HINT_SCREEN_HEIGHT ? HINT_HEIGHT + spacing.xs : 0;
+  return {
+    top: (screenHeight - SIZE) / 2 - spacing.xs,
+    bottom: (screenHeight + SIZE) / 2 + spacing.xs + hintHeight,
+  };
+}
+
+interface ReticleProps {
+  aimedTarget: Target | null;
+  onPress(): void;
+}
+
+export function Reticle({aimedTarget, onPress}: ReticleProps): ReactElement {
+  const {t} = useTranslation();
+  const formatDistance = useDistanceFormatter();
+  const {height} = useViewport();
+  const hasCandidate = aimedTarget !== null;
+  const haloStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(hasCandidate ? 1 : 0, TRANSITION),
+    transform: [{scale: withTiming(hasCandidate ? 1 : 0.85, TRANSITION)}],
+  }));
+  const ringStyle = useAnimatedStyle(() => ({
+    transform: [{scale: withTiming(hasCandidate ? 1 : 0.85, TRANSITION)}],
+  }));
+  useAnnouncement(aimedTarget?.place.name ?? null);
+
+  return (
+    <View style={[styles.container, {top: (height - SIZE) / 2}]}>
+      <Touchable
+        accessibilityLabel={t('camera.identify')}
+        accessibilityHint={t('camera.identifyHint')}
+        aria-valuetext={
+          aimedTarget
+            ? t('camera.placeSummary', {
+                name: aimedTarget.place.name,
+                distance: formatDistance(aimedTarget.distanceM),
+              })
+            : undefined
+        }
+        onPress={onPress}
+        style={styles.button}>
+        <View style={styles.target}>
+          <Animated.View style={[styles.halo, haloStyle]} />
+          <Animated.View style={[styles.ring, ringStyle]}>
+            <View style={styles.dot} />
+          </Animated.View>
+        </View>
+        {hasCandidate && height >= MIN_HINT_SCREEN_HEIGHT && (
+          <CameraPill text={t('camera.tapToIdentify')} />
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const OUTLINE_SHADOW = '0 0 6px rgba(7, 25, 82, 0.45)';
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  button: {alignItems: 'center', gap: spacing.sm},
+  target: {width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center'},
+  halo: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radii.pill,
+    borderWidth: 5,
+    borderColor: palette.mint,
+    backgroundColor: palette.translucentWhite,
+  },
+  ring: {
+    width: SIZE - 10,
+    height: SIZE - 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: palette.white,
+    boxShadow: OUTLINE_SHADOW,
+  },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: palette.white,
+    boxShadow: OUTLINE_SHADOW,
+  },
+});

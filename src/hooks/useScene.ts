@@ -1,0 +1,44 @@
+import {useMemo} from 'react';
+import {computeDistanceM} from '../domain/geo/sphere';
+import {buildBuildingGrid, type BuildingGrid} from '../domain/identification/buildingGrid';
+import {buildScene, type Scene} from '../domain/identification/scene';
+import type {SteppedTask} from '../domain/steppedTask';
+import type {Place} from '../models/place';
+import type {PositionSample} from '../models/pose';
+import {useAppSelector} from '../redux/hooks';
+import {selectBuildings, selectPlaces} from '../redux/slices/placesSlice';
+import {selectPosition} from '../redux/slices/positionSlice';
+import {useSteppedResult} from './useSteppedResult';
+
+const MIN_POSITION_CHANGE_M = 1;
+const MIN_ACCURACY_CHANGE_M = 3;
+
+interface SceneInput {
+  position: PositionSample | null;
+  places: readonly Place[];
+  grid: BuildingGrid | null;
+}
+
+function isSamePosition(first: PositionSample | null, second: PositionSample | null): boolean {
+  return first && second
+    ? computeDistanceM(first, second) < MIN_POSITION_CHANGE_M &&
+        Math.abs(first.accuracyM - second.accuracyM) < MIN_ACCURACY_CHANGE_M
+    : first === second;
+}
+
+function* buildSceneIfLocated(
+  {position, places, grid}: SceneInput,
+  previousScene: Scene | null,
+): SteppedTask<Scene | null> {
+  return position && (yield* buildScene(position, places, grid, previousScene?.containingAreas));
+}
+
+/** Returns what surrounds the user, rebuilt when the position or the data changes. */
+export function useScene(): Scene | null {
+  const position = useAppSelector(selectPosition, isSamePosition);
+  const places = useAppSelector(selectPlaces);
+  const grid = useSteppedResult(useAppSelector(selectBuildings), buildBuildingGrid);
+  const input = useMemo(() => ({position, places, grid}), [position, places, grid]);
+  const scene = useSteppedResult<SceneInput, Scene | null>(input, buildSceneIfLocated);
+  return position && scene;
+}
