@@ -17,12 +17,12 @@ export const NEUTRAL_WORDS = new Set([
     quite re s several she so some still such that their them then there these they this those though
     today together too us ve very was we well were what when where whether which while who whose why
     will would yet you your
-    admire ahead beautiful boasts called charming check come discover enjoy explore famous fascinating
-    find fun get glimpse go goes grand hello hi historic history home imagine impressive know known lies
-    located look looking lovely made make makes meet moment name named nestled offers place quiet
-    ready remarkable right say see set sight site sits situated special spot stand standing stands step stop
-    story striking stroll stunning take thanks time tucked visit visiting visitors walk wander way
-    welcome wonderful worth`,
+    admire ahead approach beautiful boasts called charming check come discover enjoy explore famous fascinating
+    feel find follow fun gaze get glimpse go goes grand hello hi historic history home imagine impressive know known lies
+    located look looking lovely made make makes meet moment name named nestled note notice offers pause picture place quiet
+    ready relax remarkable right say see set sight site sits situated special spot stand standing stands step stop
+    story striking stroll stunning take thanks time tucked visit visiting walk wander way
+    welcome wonderful work worth`,
   ),
 ]);
 
@@ -35,7 +35,7 @@ export const SUPERLATIVES = createWordSet(
 
 /** Chinese and Japanese characters that serve grammar or a greeting. */
 export const NEUTRAL_CJK_CHARACTER =
-  /[\u3040-\u309f的了是在于於和与與及也由为為它其该該这這那里裡座个個一位有被曾就都还還又而并並以从從到至您你们們欢歡迎来來建今如现現坐落属屬着著称稱名字眼前正对對叫做很非常]/;
+  /[\u3040-\u309f的了是在于於和与與及也由为為它其该該这這那里裡座个個一位有被曾就都还還又而并並以从從到至您你们們欢歡迎来來建今如现現坐落属屬着著称稱名字眼前正对對叫做很非常之原达達创創始所]/;
 
 const UNITS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen twenty`;

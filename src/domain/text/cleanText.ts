@@ -23,10 +23,14 @@ const IPA_CHARACTER = /[\u0250-\u02ad\u02b0\u02b2\u02b7\u02c8\u02cc\u02d0æðŋ�
 const TRANSCRIPTION = /\[[^[\]\n]{1,120}\]|(?<![^\s(:;,])\/[^/\n]{1,120}\/(?![^\s),;.])/g;
 /** A parenthesis with at most one nested level, and the space before it. */
 const PARENTHESIS = /( ?)([(（])((?:[^()（）\n]|[(（][^()（）\n]*[)）])*)([)）])/g;
-const AUDIO_LINK = /\(\s*(?:listen|help·info)?\s*\)|ⓘ/g;
-const PRONUNCIATION_LABEL = /(?:^|,)[^,]*(?:\bpronounced\b|\bpronunciation\b|\bIPA\b)[^,]*/gi;
-/** Wikipedia's respelling, such as `trə-FAL-gər`: syllables, with the stressed one in capitals. */
-const RESPELLING = /^(?=.*[a-zə])(?:[a-zə]+-)*[A-Z]{2,}(?:-[a-zə]{1,5})*$/;
+const AUDIO_LINK = / ?\(\s*(?:listen|help·info)?\s*\)|ⓘ|^ ?listen$/g;
+const PRONUNCIATION_LABEL =
+  /(?:^|,)(?: ?(?:locally )?pronounced\b|[^,]*\b(?:pronunciation|IPA) ?(?::|$))[^,]*/gi;
+/**
+ * Wikipedia's respelling, such as `trə-FAL-gər`, with the stressed syllable in capitals. The gap
+ * that the transcription left before it tells it from an acronym.
+ */
+const RESPELLING = /(^|: |, ) (?:[a-zə]+[- ])*[A-Z]{2,}(?:[- ](?:[a-zə]+|[A-Z]+))*(?=,|$)/g;
 const EMPTY_LABEL = /(?:^|,)[^,:：]*[:：](?:\s|\bor\b)*(?=,|$)/g;
 const OUTER_PUNCTUATION = /^[\s,，、\]]+|[\s,，、\]]+$/g;
 
@@ -38,13 +42,12 @@ function decodeEntity(entity: string, codePoint?: string, name?: string): string
 
 /** Keeps what a part of a parenthesis says besides how to pronounce the name. */
 function cleanParenthesisPart(part: string): string {
-  const cleanedPart = part
+  return part
     .replace(AUDIO_LINK, '')
+    .replace(RESPELLING, '$1')
     .replace(PRONUNCIATION_LABEL, '')
     .replace(EMPTY_LABEL, '')
     .replace(OUTER_PUNCTUATION, '');
-  const isRespelling = RESPELLING.test(cleanedPart.replace(/^[A-Za-z]+: +/, ''));
-  return isRespelling || cleanedPart === 'listen' ? '' : cleanedPart;
 }
 
 function cleanParenthesis(
@@ -54,7 +57,10 @@ function cleanParenthesis(
   content: string,
   closing: string,
 ): string {
-  const parts = content.split(/[;；]/).map(cleanParenthesisPart).filter(Boolean);
+  const parts = content
+    .split(/[;；] ?/)
+    .map(cleanParenthesisPart)
+    .filter(Boolean);
   return parts.length > 0 ? `${space}${opening}${parts.join('; ')}${closing}` : '';
 }
 

@@ -2,7 +2,7 @@ export const CJK_CHARACTERS = '\\u3040-\\u30ff\\u3400-\\u9fff';
 
 /** Chinese and Japanese have no spaces, and their words average two characters. */
 const WORD = new RegExp(
-  `[${CJK_CHARACTERS}]{1,2}[\\u3001-\\u303f\\uff01-\\uff1f]*|[^\\s${CJK_CHARACTERS}]+`,
+  `[${CJK_CHARACTERS}]{1,2}[\\u3001-\\u303f\\uff01-\\uff1f…]*|[^\\s${CJK_CHARACTERS}]+`,
   'g',
 );
 

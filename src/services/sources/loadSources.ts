@@ -22,6 +22,14 @@ function getBestSource({sources: [source], isPartial}: CachedSources): BestSourc
   };
 }
 
+/** The summary shows when the server has found a better source since `sources` were cached. */
+function isOutranked({sources}: CachedSources, {summary}: Place): boolean {
+  return (
+    summary.provider !== 'mapProvider' &&
+    sources.every(({provider}) => provider !== summary.provider)
+  );
+}
+
 /** Returns the best source without a request, and whether the server has nothing to add. */
 export async function readStoredSource(
   cache: CacheDatabase,
@@ -29,8 +37,7 @@ export async function readStoredSource(
   place: Place,
 ): Promise<BestSource & {isCurrent: boolean}> {
   const cached = await readSources(cache, place.id);
-  // A summary from another provider shows that the server has since found a better source.
-  if (!cached?.sources.some(({provider}) => provider === place.summary.provider)) {
+  if (!cached || isOutranked(cached, place)) {
     return {...getSummarySource(place), isCurrent: false};
   }
   return {...getBestSource(cached), isCurrent: !needsRefresh(cached, language, Date.now())};
