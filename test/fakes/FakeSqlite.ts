@@ -2,9 +2,35 @@ import initSqlJs from 'sql.js';
 
 const sqlJs = initSqlJs();
 
+function rollBackOpenTransaction(database) {
+  try {
+    database.exec('ROLLBACK');
+  } catch {
+    // No transaction was open.
+  }
+}
+
 /** Real SQLite, in memory. A database outlives its connection, as a file does. */
 export class FakeSqlite {
   databases = new Map();
+  /** Makes every write fail with SQLITE_FULL. */
+  isDiskFull = false;
+  /** Once this many more statements have written, no write returns, as after a kill. */
+  remainingWriteCount = Infinity;
+
+  async corruptFile(name) {
+    const {Database} = await sqlJs;
+    this.databases.set(name, new Database(new Uint8Array(4096).fill(0x5a)));
+  }
+
+  async admitWrite() {
+    if (this.isDiskFull) {
+      throw new Error('database or disk is full');
+    }
+    if (this.remainingWriteCount-- <= 0) {
+      await new Promise(() => {});
+    }
+  }
 
   async openDatabaseAsync(name) {
     const {Database} = await sqlJs;
@@ -12,18 +38,25 @@ export class FakeSqlite {
       this.databases.set(name, new Database());
     }
     const database = this.databases.get(name);
+    rollBackOpenTransaction(database);
     return {
       execAsync: async sql => {
-        database.exec(sql);
+        for (const statement of database.iterateStatements(sql)) {
+          await this.admitWrite();
+          statement.run();
+        }
       },
-      runAsync: async (sql, parameters) => database.run(sql, parameters),
+      runAsync: async (sql, parameters) => {
+        await this.admitWrite();
+        database.run(sql, parameters);
+      },
       getAllAsync: async (sql, parameters) => {
         const [{columns, values} = {values: []}] = database.exec(sql, parameters);
         return values.map(row =>
           Object.fromEntries(columns.map((column, index) => [column, row[index]])),
         );
       },
-      closeAsync: async () => {},
+      closeAsync: async () => rollBackOpenTransaction(database),
     };
   }
 

@@ -57,3 +57,19 @@ export function buildPlace({eastM = 0, northM = 200, ...overrides} = {}) {
     ...overrides,
   };
 }
+
+export function buildSource(overrides = {}) {
+  return {
+    id: 'encyclopedia:1',
+    placeId: 'osm:n1',
+    provider: 'encyclopedia',
+    title: 'Test Monument',
+    text: 'Test Monument was raised in 1859. Ada Merriman carved it from granite. It leans.',
+    url: 'https://example.org/test-monument',
+    license: 'CC0 1.0',
+    licenseUrl: 'https://creativecommons.org/publicdomain/zero/1.0/',
+    language: 'en',
+    fetchedAt: '2027-01-01T00:00:00Z',
+    ...overrides,
+  };
+}
