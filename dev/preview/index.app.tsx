@@ -9,6 +9,7 @@ import {App} from '../../src/App';
 import {FONT_ASSETS} from '../../src/assets/fonts';
 import {persistedEntitlement} from '../../src/services/storage/persistedEntitlement';
 import {persistedSettings} from '../../src/services/storage/persistedSettings';
+import {DEFAULT_API_URL} from '../server/address';
 import {applyPreset, FRESH_INSTALL} from '../simulation/applyPreset';
 import {createSimulation, type Simulation} from '../simulation/createSimulation';
 import {createBrowserSpeech} from './browserSpeech';
@@ -31,13 +32,15 @@ async function resumeSimulation(simulation: Simulation): Promise<void> {
 }
 
 async function startPreview(): Promise<void> {
-  const apiBaseUrl = new URLSearchParams(location.search).get('api') ?? 'http://127.0.0.1:3000';
+  const apiBaseUrl = new URLSearchParams(location.search).get('api') ?? DEFAULT_API_URL;
   const simulation = createSimulation(apiBaseUrl, {
     keyValueStore: AsyncStorage,
     loadFonts: () => loadAsync(FONT_ASSETS),
     speech: createBrowserSpeech(),
     sqlite,
   });
+  // expo-sqlite's web worker initialises twice when its first two databases open together.
+  await sqlite.openDatabaseAsync(':memory:');
   await (window.preset ? applyPreset(simulation, window.preset) : resumeSimulation(simulation));
   await window.arrangeSimulation?.(simulation);
   window.simulation = simulation;

@@ -3,11 +3,11 @@ import {join} from 'node:path';
 import {parseEnv} from 'node:util';
 import concurrently from 'concurrently';
 import {METRO_VARIABLES} from '../preview/metro';
+import {DEFAULT_API_URL} from '../server/address';
 import {buildServer, PROJECT_DIRECTORY} from '../server/binary';
 import {runServerCommand, SEED_COMMANDS} from '../server/serverProcess';
 
 const METRO_PORT = process.env.RCT_METRO_PORT ?? '8081';
-const DEFAULT_LISTEN_ADDRESS = '127.0.0.1:3000';
 
 /** Returns the server's settings as it will read them: the environment over server/.env. */
 function readServerVariables(): NodeJS.Dict<string> {
@@ -16,9 +16,10 @@ function readServerVariables(): NodeJS.Dict<string> {
 }
 
 function describeSession(variables: NodeJS.Dict<string>): string {
-  const listenAddress = variables.LISTEN_ADDRESS || DEFAULT_LISTEN_ADDRESS;
-  const apiUrl = `http://${listenAddress.replace('0.0.0.0', '127.0.0.1')}`;
-  const query = listenAddress === DEFAULT_LISTEN_ADDRESS ? '' : `?api=${apiUrl}`;
+  const apiUrl = variables.LISTEN_ADDRESS
+    ? `http://${variables.LISTEN_ADDRESS.replace('0.0.0.0', '127.0.0.1')}`
+    : DEFAULT_API_URL;
+  const query = apiUrl === DEFAULT_API_URL ? '' : `?api=${apiUrl}`;
   const dataNote =
     variables.OVERPASS_URL && variables.WIKIMEDIA_CONTACT
       ? 'worldwide places and Wikipedia are on.'

@@ -2,7 +2,7 @@ import {type KeyboardEvent, type ReactElement, useState, useSyncExternalStore} f
 import {VIEWPOINTS} from '../../seed/viewpoints';
 import type {Simulation} from '../../simulation/createSimulation';
 import {RangeField, SelectField} from './fields';
-import {turnDevice} from './movement';
+import {turnDevice} from '../../simulation/movement';
 
 const DRAG_DEG_PER_PIXEL = 0.3;
 const COORDINATE_PATTERN = /^\s*(-?\d+(?:\.\d+)?)[\s,]+(-?\d+(?:\.\d+)?)\s*$/;

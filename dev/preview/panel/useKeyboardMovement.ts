@@ -1,6 +1,6 @@
 import {type RefObject, useEffect} from 'react';
 import type {SimulatedDevice} from '../../simulation/SimulatedDevice';
-import {moveDevice, turnDevice} from './movement';
+import {moveDevice, turnDevice} from '../../simulation/movement';
 
 const TURN_STEP_DEG = 3;
 const WALK_STEP_M = 3;

@@ -19,6 +19,22 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone draws Greek and Cyrillic, which the typeface lacks, in its own sans-serif. */
+      @font-face {
+        font-family: PlusJakartaSans-Regular;
+        src: local('Noto Sans'), local('Arial');
+        unicode-range: U+0370-052F;
+      }
+      @font-face {
+        font-family: PlusJakartaSans-Bold;
+        src: local('Noto Sans Bold'), local('Arial Bold');
+        unicode-range: U+0370-052F;
+      }
+      @font-face {
+        font-family: PlusJakartaSans-ExtraBold;
+        src: local('Noto Sans Bold'), local('Arial Bold');
+        unicode-range: U+0370-052F;
+      }
     </style>
   </head>
   <body>

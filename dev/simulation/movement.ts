@@ -1,6 +1,6 @@
-import {offsetCoordinate} from '../../../src/domain/geo/localFrame';
-import {normalizeBearingDeg} from '../../../src/domain/geo/sphere';
-import type {SimulatedDevice} from '../../simulation/SimulatedDevice';
+import {offsetCoordinate} from '../../src/domain/geo/localFrame';
+import {normalizeBearingDeg} from '../../src/domain/geo/sphere';
+import type {SimulatedDevice} from './SimulatedDevice';
 
 export function turnDevice(
   device: SimulatedDevice,

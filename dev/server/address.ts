@@ -1,0 +1,2 @@
+/** Where the server listens unless LISTEN_ADDRESS is set. */
+export const DEFAULT_API_URL = 'http://127.0.0.1:3000';
