@@ -3,6 +3,7 @@ import type {Services} from '../../src/services/services';
 import {FakeBilling} from '../../test/fakes/FakeBilling';
 import {FakeIntroModel} from '../../test/fakes/FakeIntroModel';
 import {createSimulatedCamera} from './camera/simulatedCamera';
+import {RouteWalker} from './RouteWalker';
 import {createSimulatedApi} from './simulatedApi';
 import {SimulatedBackgroundSession} from './simulatedBackgroundSession';
 import {SimulatedDevice} from './SimulatedDevice';
@@ -19,15 +20,17 @@ export interface Simulation {
   device: SimulatedDevice;
   billing: FakeBilling;
   introModel: FakeIntroModel;
+  routeWalker: RouteWalker;
   services: Services;
 }
 
 export function createSimulation(apiBaseUrl: string, hostServices: HostServices): Simulation {
   const device = new SimulatedDevice();
+  const routeWalker = new RouteWalker(device);
   const billing = new FakeBilling();
   const introModel = new FakeIntroModel();
   const services: Services = {
-    api: createSimulatedApi(device, createHttpApi(apiBaseUrl)),
+    api: createSimulatedApi(device, createHttpApi(apiBaseUrl), routeWalker),
     backgroundSession: new SimulatedBackgroundSession(),
     billing,
     camera: createSimulatedCamera(device),
@@ -45,5 +48,5 @@ export function createSimulation(apiBaseUrl: string, hostServices: HostServices)
     WebView: createSimulatedWebView(device),
     ...hostServices,
   };
-  return {device, billing, introModel, services};
+  return {device, billing, introModel, routeWalker, services};
 }

@@ -1,8 +1,13 @@
 import type {Api, ApiResult} from '../../src/services/api/api';
+import type {RouteWalker} from './RouteWalker';
 import type {SimulatedDevice} from './SimulatedDevice';
 
-/** Passes each call to `api` while the device is online. */
-export function createSimulatedApi(device: SimulatedDevice, api: Api): Api {
+/** Passes each call to `api` while the device is online, and each route to `routeWalker`. */
+export function createSimulatedApi(
+  device: SimulatedDevice,
+  api: Api,
+  routeWalker: RouteWalker,
+): Api {
   async function sendIfOnline<Value>(
     sendRequest: () => Promise<ApiResult<Value>>,
   ): Promise<ApiResult<Value>> {
@@ -12,6 +17,12 @@ export function createSimulatedApi(device: SimulatedDevice, api: Api): Api {
     fetchPlaces: (...parameters) => sendIfOnline(() => api.fetchPlaces(...parameters)),
     fetchBuildings: (...parameters) => sendIfOnline(() => api.fetchBuildings(...parameters)),
     fetchSources: (...parameters) => sendIfOnline(() => api.fetchSources(...parameters)),
-    fetchRoute: (...parameters) => sendIfOnline(() => api.fetchRoute(...parameters)),
+    async fetchRoute(...parameters) {
+      const result = await sendIfOnline(() => api.fetchRoute(...parameters));
+      if (result.kind === 'ok') {
+        routeWalker.setRoute(result.value);
+      }
+      return result;
+    },
   };
 }

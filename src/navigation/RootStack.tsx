@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
+import {MiniPlayerLayout} from '../components/narration/MiniPlayerLayout';
 import {useAppSelector} from '../redux/hooks';
 import {selectSettings} from '../redux/slices/settingsSlice';
 import {CameraScreen} from '../screens/CameraScreen';
@@ -19,11 +20,17 @@ import type {RootStackParams} from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+const renderLayout: ComponentProps<typeof Stack.Navigator>['layout'] = ({state, children}) => (
+  <MiniPlayerLayout isPlayerOpen={state.routes[state.index].name === 'Narration'}>
+    {children}
+  </MiniPlayerLayout>
+);
+
 export function RootStack(): ReactElement {
   const isOnboarded = useAppSelector(state => selectSettings(state).onboarded);
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator screenOptions={{headerShown: false, animation}}>
+    <Stack.Navigator layout={renderLayout} screenOptions={{headerShown: false, animation}}>
       {isOnboarded ? (
         <>
           <Stack.Screen name="Camera" component={CameraScreen} />

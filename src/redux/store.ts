@@ -7,8 +7,11 @@ import {
 } from '@reduxjs/toolkit';
 import {SurroundingsLoader} from '../services/areas/SurroundingsLoader';
 import type {Services} from '../services/services';
+import {createSpeechArbiter} from '../services/speechArbiter';
 import {CacheDatabase} from '../services/storage/CacheDatabase';
 import {HistoryDatabase} from '../services/storage/HistoryDatabase';
+import {startGuidanceEffects} from './effects/guidanceEffects';
+import {startNarrationEffects} from './effects/narrationEffects';
 import {rootReducer, type RootState} from './rootReducer';
 
 /** The third argument of every thunk: the services, and the objects that the app builds on them. */
@@ -32,7 +35,7 @@ export function createAppStore(services: Services): AppStore {
     history: new HistoryDatabase(services.sqlite),
     surroundings: new SurroundingsLoader(services, cache),
   };
-  return configureStore({
+  const store = configureStore({
     reducer: rootReducer,
     // The state holds positions, which must not leave the process.
     devTools: false,
@@ -44,4 +47,9 @@ export function createAppStore(services: Services): AppStore {
         serializableCheck: false,
       }),
   });
+
+  const speechArbiter = createSpeechArbiter(services.speech);
+  startGuidanceEffects(store, services, speechArbiter);
+  startNarrationEffects(store, services, speechArbiter);
+  return store;
 }

@@ -1,6 +1,67 @@
-import type {ReactElement} from 'react';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {SCREEN_MARGIN, spacing} from '../assets/theme/tokens';
+import {ProblemBanner} from '../components/common/ProblemBanner';
 import {Screen} from '../components/common/Screen';
+import {NarrationHeader} from '../components/narration/NarrationHeader';
+import {PlayerControls} from '../components/narration/PlayerControls';
+import {Transcript} from '../components/narration/Transcript';
+import {TranscriptSkeleton} from '../components/narration/TranscriptSkeleton';
+import {SourceLine} from '../components/place/SourceLine';
+import type {ScreenProps} from '../navigation/routes';
+import {useAppDispatch, useAppSelector} from '../redux/hooks';
+import {
+  narrationOpened,
+  selectNarrationContent,
+  selectNarrationStatus,
+} from '../redux/slices/narrationSlice';
 
-export function NarrationScreen(): ReactElement {
-  return <Screen />;
+/** Below this height, relative to the font scale, the artwork would crowd out the text. */
+const MIN_SPACIOUS_HEIGHT = 760;
+
+export function NarrationScreen({route}: ScreenProps<'Narration'>): ReactElement {
+  const {place} = route.params;
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectNarrationStatus);
+  const content = useAppSelector(state => selectNarrationContent(state, place.id));
+  const {height, fontScale} = useWindowDimensions();
+  const hasFailed = status === 'failed' || status === 'voiceUnavailable';
+  const isCompact = height / fontScale < MIN_SPACIOUS_HEIGHT || hasFailed;
+
+  useEffect(() => {
+    dispatch(narrationOpened(place));
+  }, [dispatch, place]);
+
+  return (
+    <Screen>
+      <NarrationHeader place={place} source={content?.source} isCompact={isCompact} />
+      {content ? (
+        <Transcript timeline={content.timeline}>
+          <SourceLine
+            source={content.source}
+            modification={content.source.provider === 'mapProvider' ? null : 'shortened'}
+          />
+        </Transcript>
+      ) : (
+        <TranscriptSkeleton />
+      )}
+      {hasFailed && (
+        <ProblemBanner
+          icon={VolumeOff}
+          tone="danger"
+          title={t(`narration.status.${status}`)}
+          description={t(`narration.remedy.${status}`)}
+          style={styles.banner}
+        />
+      )}
+      <PlayerControls isCompact={isCompact} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginHorizontal: SCREEN_MARGIN, marginTop: spacing.sm},
+});

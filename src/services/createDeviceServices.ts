@@ -39,7 +39,11 @@ export function createDeviceServices(apiBaseUrl: string): Services {
   const hasTileMap = Platform.OS === 'ios' || Boolean(Config.GOOGLE_MAPS_API_KEY);
   return {
     api: createHttpApi(apiBaseUrl),
-    backgroundSession: createNotifeeBackgroundSession({backgroundActions, notifee}),
+    backgroundSession: createNotifeeBackgroundSession({
+      backgroundActions,
+      notifee,
+      platform: Platform.OS,
+    }),
     billing: createStoreBilling(iap),
     camera: visionCamera,
     compass: createDeviceCompass(HeadingAccuracy),

@@ -3,13 +3,18 @@ import {VIEWPOINTS} from '../../seed/viewpoints';
 import type {Simulation} from '../../simulation/createSimulation';
 import {RangeField, SelectField} from './fields';
 import {turnDevice} from '../../simulation/movement';
+import {RouteWalkField} from './RouteWalkField';
 
 const DRAG_DEG_PER_PIXEL = 0.3;
 const COORDINATE_PATTERN = /^\s*(-?\d+(?:\.\d+)?)[\s,]+(-?\d+(?:\.\d+)?)\s*$/;
 
 type ViewpointName = keyof typeof VIEWPOINTS;
 
-export function PoseControls({simulation: {device}}: {simulation: Simulation}): ReactElement {
+export function PoseControls({
+  simulation: {device, routeWalker},
+}: {
+  simulation: Simulation;
+}): ReactElement {
   const state = useSyncExternalStore(device.subscribe, device.getState);
   const [viewpointName, setViewpointName] = useState<ViewpointName>('fort');
 
@@ -51,6 +56,7 @@ export function PoseControls({simulation: {device}}: {simulation: Simulation}): 
           onKeyDown={jumpToCoordinate}
         />
       </label>
+      <RouteWalkField routeWalker={routeWalker} />
       <div
         className="drag-pad"
         onPointerDown={event => event.currentTarget.setPointerCapture(event.pointerId)}

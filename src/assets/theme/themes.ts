@@ -15,6 +15,8 @@ const lightColors = {
   accent: '#02727E',
   onAccent: palette.white as string,
   accentSoft: '#DFF2F3',
+  /** Behind the sentence that is being read aloud. */
+  highlight: '#C6ECEC',
   danger: '#B3261E',
   dangerSoft: '#FDEAE8',
   success: '#2F7D45',
@@ -51,6 +53,7 @@ export const darkTheme: Theme = {
     accent: '#5AD6DD',
     onAccent: palette.navy,
     accentSoft: '#123C4E',
+    highlight: '#14505F',
     danger: '#FFB0A8',
     dangerSoft: '#4A2028',
     success: '#72D492',

@@ -6,32 +6,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {radii, SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
-import {useServices} from '../../context/ServicesContext';
-import {type LocationProblemView, useLocationProblem} from '../../hooks/useLocationProblem';
-import {requestPermission} from '../../redux/actions/permissionActions';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {selectCameraPermission} from '../../redux/slices/permissionsSlice';
+import {useCameraProblem} from '../../hooks/useCameraProblem';
+import {useLocationProblem} from '../../hooks/useLocationProblem';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {IconDisc} from '../common/IconDisc';
-
-function useCameraProblem(): LocationProblemView {
-  const {t} = useTranslation();
-  const {permissions} = useServices();
-  const dispatch = useAppDispatch();
-  const canRequest = useAppSelector(selectCameraPermission) === 'denied';
-  const allow = {
-    label: t('camera.permission.allow'),
-    onPress: () => dispatch(requestPermission('camera')),
-  };
-  const openSettings = {label: t('common.openSettings'), onPress: permissions.openAppSettings};
-  return {
-    title: t('camera.permission.title'),
-    description: t('camera.permission.description'),
-    remedies: canRequest ? [allow, openSettings] : [openSettings],
-  };
-}
 
 /** Explains the missing location, or else the missing camera, and offers each remedy. */
 export function PermissionPrompt(): ReactElement {

@@ -4,7 +4,7 @@ import {palette} from '../../assets/theme/tokens';
 
 /** The drawable of Android's status bar. */
 export const NOTIFICATION_ICON = 'ic_notification';
-/** Android runs no task when it refuses the service, and reports nothing. */
+/** A service whose task has not run by then may be slow or silently refused; either is stopped. */
 export const SERVICE_START_TIMEOUT_MS = 5000;
 
 export type ServiceType = 'location' | 'mediaPlayback';
@@ -25,11 +25,11 @@ export function createForegroundService(library: BackgroundActionsLibrary): Fore
    */
   function startService(types: ServiceType[]): Promise<boolean> {
     return new Promise(resolve => {
-      const startTimer = setTimeout(() => settle(false), SERVICE_START_TIMEOUT_MS);
+      const startTimer = setTimeout(() => settle(true), SERVICE_START_TIMEOUT_MS);
 
-      function settle(isRunning: boolean): void {
+      function settle(needsStop: boolean): void {
         clearTimeout(startTimer);
-        resolve(isRunning);
+        resolve(needsStop);
       }
 
       /** The library stops the service when its task settles, so this one never does. */

@@ -27,30 +27,28 @@ interface NotifeeBackgroundSessionOptions {
     typeof Notifee,
     'default' | 'AndroidImportance' | 'AndroidVisibility' | 'EventType'
   >;
+  platform: string;
 }
 
 /** Call it while the entry point loads: notifee needs its background handler from the start. */
 export function createNotifeeBackgroundSession({
   backgroundActions,
   notifee: {default: notifee, AndroidImportance, AndroidVisibility, EventType},
+  platform,
 }: NotifeeBackgroundSessionOptions): BackgroundSession {
   const service = createForegroundService(backgroundActions);
   const activities = new Map<string, ActivityNotification & {types: ServiceType[]}>();
   let serviceQueue = Promise.resolve();
-  let notificationQueue = Promise.resolve();
+  // A notification outlives a killed process, and its controls would do nothing.
+  let notificationQueue: Promise<unknown> = Promise.allSettled(
+    Object.keys(SERVICE_TYPES).map(id => notifee.cancelNotification(id)),
+  );
   let setup: Promise<unknown> | undefined;
 
   async function handleEvent({type, detail}: Notifee.Event): Promise<void> {
-    const id = detail.notification?.id;
-    if (type !== EventType.ACTION_PRESS || !id) {
-      return;
-    }
-    const activity = activities.get(id);
-    if (activity) {
-      activity.controls[Number(detail.pressAction?.id)]?.onPress();
-    } else {
-      // The notification has outlived the process that posted it.
-      await notifee.cancelNotification(id);
+    if (type === EventType.ACTION_PRESS) {
+      const activity = activities.get(detail.notification?.id ?? '');
+      activity?.controls[Number(detail.pressAction?.id)]?.onPress();
     }
   }
 
@@ -62,14 +60,19 @@ export function createNotifeeBackgroundSession({
     }));
   }
 
+  /** On Android notifee parses a title and a body as HTML, and both hold names from the map. */
+  function escapeText(text: string): string {
+    return platform === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+  }
+
   function buildNotification(
     id: string,
     {title, body, controls}: ActivityNotification,
   ): Notifee.Notification {
     return {
       id,
-      title,
-      body,
+      title: escapeText(title),
+      body: escapeText(body),
       android: {
         channelId: CHANNEL_ID,
         smallIcon: NOTIFICATION_ICON,

@@ -1,1 +1,29 @@
-export const narration = {} as const;
+export const narration = {
+  title: 'Audio tour',
+  description: 'Keeps playing with the screen locked',
+  play: 'Play',
+  pause: 'Pause',
+  replay: 'Play again',
+  stop: 'Stop',
+  close: 'Close the audio tour',
+  open: 'Open the audio tour of {{name}}',
+  skipBack: 'Back 15 seconds',
+  skipForward: 'Forward 15 seconds',
+  skipBackShort: '−15 s',
+  skipForwardShort: '+15 s',
+  position: 'Position in the story',
+  positionValue: '{{elapsed}} of {{duration}}',
+  rate: '{{rate}}×',
+  rateLabel: 'Speed {{rate}}×',
+  status: {
+    loading: 'Loading the story…',
+    playing: 'Audio tour',
+    paused: 'Paused',
+    voiceUnavailable: 'No voice for this language',
+    failed: 'Couldn’t play the story',
+  },
+  remedy: {
+    voiceUnavailable: 'Download one in your phone’s text-to-speech settings, then press play.',
+    failed: 'End any call, then press play to carry on.',
+  },
+} as const;

@@ -1,0 +1,68 @@
+import {type ReactElement, useCallback, useMemo, useState} from 'react';
+import {normalizeOffsetDeg} from '../../domain/geo/sphere';
+import type {ActiveSession} from '../../domain/guidance/guidanceSession';
+import {sliceTrack} from '../../domain/guidance/routeTrack';
+import {type CameraOrientation, computeFacingDeg} from '../../domain/pose/orientation';
+import {useOrientationListener} from '../../hooks/useOrientationListener';
+import type {RouteCamera} from '../../hooks/useRouteCamera';
+import {useAppSelector} from '../../redux/hooks';
+import {selectBuildings, selectPlaces} from '../../redux/slices/placesSlice';
+import {AppMap} from '../map/AppMap';
+
+/** The map moves on after this much progress; following each sample would redraw it every second. */
+const REFRAME_STEP_M = 30;
+/** The enlarged map shows this much of the route, close enough to tell the streets apart. */
+const DETAIL_LENGTH_M = 300;
+const MIN_HEADING_CHANGE_DEG = 10;
+
+/** Follows the facing direction in coarse steps, since each one is a render. */
+function useCoarseFacingDeg(orientation: RouteCamera['orientation']): number | null {
+  const [facingDeg, setFacingDeg] = useState<number | null>(null);
+  const followFacing = useCallback(
+    (current: CameraOrientation) => {
+      const currentDeg = computeFacingDeg(current);
+      if (
+        facingDeg === null ||
+        Math.abs(normalizeOffsetDeg(currentDeg - facingDeg)) > MIN_HEADING_CHANGE_DEG
+      ) {
+        setFacingDeg(currentDeg);
+      }
+    },
+    [facingDeg],
+  );
+  useOrientationListener(orientation, followFacing);
+  return facingDeg;
+}
+
+interface RouteMapProps {
+  session: ActiveSession;
+  orientation: RouteCamera['orientation'];
+  isEnlarged: boolean;
+}
+
+export function RouteMap({session, orientation, isEnlarged}: RouteMapProps): ReactElement {
+  const {track, alongM} = session.progress;
+  const places = useAppSelector(selectPlaces);
+  const buildings = useAppSelector(selectBuildings);
+  const headingDeg = useCoarseFacingDeg(orientation);
+  const startM = Math.floor(alongM / REFRAME_STEP_M) * REFRAME_STEP_M;
+  const framing = useMemo(
+    () => ({points: sliceTrack(track, startM, isEnlarged ? startM + DETAIL_LENGTH_M : Infinity)}),
+    [isEnlarged, startM, track],
+  );
+  const route = useMemo(
+    () => ({points: track.route.route, pathEndIndex: track.route.pathEndIndex}),
+    [track],
+  );
+
+  return (
+    <AppMap
+      framing={framing}
+      places={places}
+      buildings={buildings}
+      route={route}
+      destination={session.place}
+      user={{position: session.position, headingDeg}}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import {useEffect, useMemo} from 'react';
+import {
+  Easing,
+  ReduceMotion,
+  type SharedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import type {LocalPoint} from '../domain/geo/localFrame';
+import {computeViewpoint} from '../domain/guidance/groundDots';
+import type {ActiveSession} from '../domain/guidance/guidanceSession';
+import type {Viewport} from '../domain/pose/projection';
+import type {OrientationTracking} from './useCameraOrientation';
+import {useViewport} from './useViewport';
+
+/** Spans the time between two samples. It follows the user's own motion, so it is never reduced. */
+const VIEWPOINT_TIMING = {duration: 1000, easing: Easing.linear, reduceMotion: ReduceMotion.Never};
+
+/** What the UI thread needs to project a point of the route's frame. */
+export interface RouteCamera {
+  orientation: OrientationTracking['orientation'];
+  viewpoint: SharedValue<LocalPoint>;
+  viewport: Viewport;
+}
+
+/** The viewpoint is in the frame of one route, so the caller remounts for another. */
+export function useRouteCamera(
+  {progress, position}: ActiveSession,
+  orientation: RouteCamera['orientation'],
+): RouteCamera {
+  const viewport = useViewport();
+  const {eastM, northM} = computeViewpoint(progress, position);
+  const viewpoint = useSharedValue({eastM, northM});
+
+  useEffect(() => {
+    viewpoint.set(withTiming({eastM, northM}, VIEWPOINT_TIMING));
+  }, [eastM, northM, viewpoint]);
+
+  return useMemo(() => ({orientation, viewpoint, viewport}), [orientation, viewpoint, viewport]);
+}
