@@ -1,14 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN, spacing} from '../assets/theme/tokens';
 import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
 import {ExplorerFeatures} from '../components/unlock/ExplorerFeatures';
 import {PurchaseControls} from '../components/unlock/PurchaseControls';
 import {UnlockHero} from '../components/unlock/UnlockHero';
+import {createThemedStyles} from '../hooks/useTheme';
 import type {ScreenProps} from '../navigation/routes';
 import {useAppSelector} from '../redux/hooks';
 import {selectIsExplorer} from '../redux/slices/entitlementSlice';
@@ -18,7 +19,8 @@ const COMPACT_HEIGHT = 720;
 export function UnlockScreen({navigation, route}: ScreenProps<'Unlock'>): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const {height} = useWindowDimensions();
+  const styles = useStyles();
+  const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT;
   const isExplorer = useAppSelector(selectIsExplorer);
   const {intent} = route.params;
 
@@ -34,7 +36,7 @@ export function UnlockScreen({navigation, route}: ScreenProps<'Unlock'>): ReactE
   return (
     <Screen>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <UnlockHero intent={intent} isCompact={height < COMPACT_HEIGHT} />
+        <UnlockHero intent={intent} isCompact={isCompact} />
         <IconButton
           icon={X}
           variant="inverse"
@@ -42,14 +44,23 @@ export function UnlockScreen({navigation, route}: ScreenProps<'Unlock'>): ReactE
           onPress={navigation.goBack}
           style={[styles.close, {top: insets.top + spacing.sm}]}
         />
-        <ExplorerFeatures />
+        <ExplorerFeatures isCompact={isCompact} />
       </ScrollView>
+      <View style={[styles.statusBarBackground, {height: insets.top}]} />
       <PurchaseControls />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({colors}) => ({
   content: {flexGrow: 1},
   close: {position: 'absolute', left: SCREEN_MARGIN},
-});
+  // Keeps the white status bar readable when the cards scroll under it.
+  statusBarBackground: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 0,
+    backgroundColor: colors.headerTop,
+  },
+}));

@@ -10,14 +10,22 @@ interface FeatureCardProps {
   icon: Icon;
   title: string;
   description: string;
+  /** Has less padding and a smaller icon, for a short screen. */
+  isCompact?: boolean;
   /** A trailing control or status. */
   children?: ReactNode;
 }
 
-export function FeatureCard({icon, title, description, children}: FeatureCardProps): ReactElement {
+export function FeatureCard({
+  icon,
+  title,
+  description,
+  isCompact,
+  children,
+}: FeatureCardProps): ReactElement {
   return (
-    <Card style={styles.card}>
-      <IconDisc icon={icon} />
+    <Card style={[styles.card, isCompact && styles.compact]}>
+      <IconDisc icon={icon} size={isCompact ? 36 : undefined} />
       <View style={styles.text}>
         <AppText variant="bodyBold">{title}</AppText>
         <AppText variant="secondary" color="textSecondary">
@@ -31,5 +39,6 @@ export function FeatureCard({icon, title, description, children}: FeatureCardPro
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  compact: {padding: spacing.md},
   text: {flex: 1},
 });

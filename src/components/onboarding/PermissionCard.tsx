@@ -30,6 +30,7 @@ export function PermissionCard({name, wasRequested, onRequest}: PermissionCardPr
     denied: t(`onboarding.${name}.${wasRequested ? 'declined' : 'purpose'}`),
     blocked: t(`onboarding.${name}.declined`),
     approximate: t('onboarding.approximate'),
+    servicesDisabled: t('location.servicesDisabled.description'),
   };
   return (
     <FeatureCard
@@ -49,7 +50,7 @@ export function PermissionCard({name, wasRequested, onRequest}: PermissionCardPr
           />
         </View>
       )}
-      {status === 'blocked' && (
+      {(status === 'blocked' || status === 'servicesDisabled') && (
         <Button
           isCompact
           variant="secondary"

@@ -13,14 +13,15 @@ const FEATURES = [
   {name: 'narration', icon: Headphones},
 ] as const;
 
-export function ExplorerFeatures(): ReactElement {
+export function ExplorerFeatures({isCompact}: {isCompact: boolean}): ReactElement {
   const {t} = useTranslation();
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, isCompact && styles.compact]}>
       {FEATURES.map(({name, icon}) => (
         <FeatureCard
           key={name}
           icon={icon}
+          isCompact={isCompact}
           title={t(`unlock.features.${name}.title`)}
           description={t(`unlock.features.${name}.description`)}
         />
@@ -31,4 +32,5 @@ export function ExplorerFeatures(): ReactElement {
 
 const styles = StyleSheet.create({
   list: {gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.lg},
+  compact: {gap: spacing.sm, paddingVertical: spacing.md},
 });

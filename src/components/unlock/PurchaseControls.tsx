@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
+import {radii, SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
 import {type PurchaseFlow, usePurchaseFlow} from '../../hooks/usePurchaseFlow';
+import {createThemedStyles} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {PurchaseProblemBanner} from './PurchaseProblemBanner';
@@ -24,6 +25,7 @@ function BuyButton({price, operation, buy, loadPrice}: PurchaseFlow): ReactEleme
 export function PurchaseControls(): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const styles = useStyles();
   const flow = usePurchaseFlow();
   const isRestoring = flow.operation === 'restoring';
   return (
@@ -47,6 +49,14 @@ export function PurchaseControls(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  controls: {gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm},
-});
+const useStyles = createThemedStyles(({colors, shadows}) => ({
+  controls: {
+    gap: spacing.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing.lg,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+}));

@@ -7,7 +7,7 @@ export const unlock = {
   },
   features: {
     labels: {title: 'Every label', description: 'All the landmarks around you'},
-    guidance: {title: 'Walking guidance', description: 'A trail of dots to the place itself'},
+    guidance: {title: 'Walking guidance', description: 'A trail of dots to the place'},
     narration: {title: 'Audio tours', description: 'Lower your phone and listen'},
   },
   buy: 'Buy for {{price}}',
