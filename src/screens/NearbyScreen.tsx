@@ -7,7 +7,7 @@ import {Screen} from '../components/common/Screen';
 import {NearbyList} from '../components/nearby/NearbyList';
 import {NearbyPlaceholder} from '../components/nearby/NearbyPlaceholder';
 import {PlaceSheet} from '../components/place/PlaceSheet';
-import {listNearbyPlaces, NEARBY_RADIUS_M} from '../domain/nearby/nearbyPlaces';
+import {createNearbyTracker, NEARBY_RADIUS_M} from '../domain/nearby/nearbyPlaces';
 import {useDistanceFormatter} from '../hooks/useDistanceFormatter';
 import {useSelectedPlace} from '../hooks/useSelectedPlace';
 import {usePositionWatch} from '../hooks/usePositionWatch';
@@ -24,9 +24,10 @@ export function NearbyScreen({navigation}: ScreenProps<'Nearby'>): ReactElement 
   const {selection, selectPlace, clearSelection} = useSelectedPlace();
   usePositionWatch();
 
+  const listNearbyPlaces = useMemo(() => createNearbyTracker(places), [places]);
   const nearbyPlaces = useMemo(
-    () => (position ? listNearbyPlaces(places, position) : []),
-    [places, position],
+    () => (position ? listNearbyPlaces(position) : []),
+    [listNearbyPlaces, position],
   );
   const placeCount = nearbyPlaces.length;
   const countKey = placeCount === 1 ? 'nearby.countOne' : 'nearby.countOther';

@@ -2,7 +2,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, KeyboardAvoidingView, StyleSheet} from 'react-native';
-import {findNearestOutlinePoint} from '../../domain/geo/footprint';
 import {computeBearingDeg} from '../../domain/geo/sphere';
 import {listCategories, type NearbyPlace} from '../../domain/nearby/nearbyPlaces';
 import {createPlaceMatcher, NO_FILTER} from '../../domain/nearby/placeFilter';
@@ -40,12 +39,12 @@ export function NearbyList({nearbyPlaces, position, onSelect}: NearbyListProps):
     [onSelect],
   );
 
-  function renderRow({item: {place, distanceM}}: {item: NearbyPlace}): ReactElement {
-    const bearingDeg = computeBearingDeg(position, findNearestOutlinePoint(position, place));
+  function renderRow({item: {place, nearestPoint, distanceM}}: {item: NearbyPlace}): ReactElement {
+    const bearingDeg = computeBearingDeg(position, nearestPoint ?? position);
     return (
       <NearbyRow
         place={place}
-        distance={distanceM === 0 && place.polygon ? null : formatDistance(distanceM)}
+        distance={nearestPoint && formatDistance(distanceM)}
         bearingDeg={Math.round(bearingDeg / ARROW_STEP_DEG) * ARROW_STEP_DEG}
         facingDeg={facingDeg}
         onPress={handlePress}
