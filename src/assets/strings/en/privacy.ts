@@ -26,7 +26,7 @@ export const privacy = {
     },
     stories: {
       title: 'The place that you open',
-      text: 'To load a story, Yonder says which place it wants, and in which language.',
+      text: 'To load a story, Yonder says which place it wants, and in which language. Downloading an area asks for its 50 best-known places.',
     },
     routes: {
       title: 'Your exact position, for a route',
@@ -41,7 +41,7 @@ export const privacy = {
     title: 'Seen by others',
     tiles: {
       title: 'Street maps',
-      text: 'When you open the map or follow a route online, {{vendor}} supplies the street map. It sees your internet address and the area on the map, under its own privacy policy.',
+      text: 'When you open the map or follow a route online, {{vendor}} supplies the street map. It sees your internet address, the area on the map and details of your phone, under its own privacy policy.',
     },
     location: {
       title: 'Your phone’s location service',
@@ -49,11 +49,11 @@ export const privacy = {
     },
     pages: {
       title: 'Source pages',
-      text: 'When you open a full article or a licence, that website sees your internet address and the page. It opens privately, and its cookies aren’t kept.',
+      text: 'When you open a full article or a licence, that website sees your internet address and the page. It opens in a private view that runs no scripts.',
     },
     store: {
       title: 'Your app store',
-      text: '{{vendor}} handles the purchase. Yonder asks it for the price, and at each start whether you own Explorer. Your payment details never reach Yonder.',
+      text: '{{vendor}} handles the purchase. Yonder asks it for the price, and checks whether you own Explorer each time you open the app. Your payment details never reach Yonder.',
     },
     mlKit: {
       title: 'Google’s ML Kit, if you turn it on',
