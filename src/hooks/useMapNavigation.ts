@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
+import {normalizeOffsetDeg} from '../domain/geo/sphere';
 import {
   CITY_ZOOM,
   createProjector,
@@ -14,7 +15,6 @@ import {selectHistoryEntries} from '../redux/slices/historySlice';
 import {selectPosition} from '../redux/slices/positionSlice';
 import type {AppThunk} from '../redux/store';
 
-const WORLD_VIEWPORT: MapViewport = {center: {lat: 28, lon: 14}, zoom: 2.5};
 /** A viewport that rests nearer than this to its target, in points, was not moved by the user. */
 const MIN_DRAG_DISTANCE = 20;
 
@@ -35,12 +35,18 @@ function selectUserViewport(state: RootState): MapViewport | null {
   return position && {center: {lat: position.lat, lon: position.lon}, zoom: STREET_ZOOM};
 }
 
+/** Centres on the phone's time zone, in which each degree of longitude is four minutes. */
+function getWorldViewport(): MapViewport {
+  const lon = normalizeOffsetDeg(-new Date().getTimezoneOffset() / 4);
+  return {center: {lat: 20, lon}, zoom: 2.5};
+}
+
 /** Without a position: the newest stored area, else the newest history entry, else the world. */
 function findFallbackViewport(): AppThunk<Promise<MapViewport>> {
   return async (dispatch, getState) => {
     const [area] = await dispatch(getStoredAreas());
     const center = area?.circle.center ?? selectHistoryEntries(getState())[0]?.place;
-    return center ? {center, zoom: CITY_ZOOM} : WORLD_VIEWPORT;
+    return center ? {center, zoom: CITY_ZOOM} : getWorldViewport();
   };
 }
 

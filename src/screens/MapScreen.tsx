@@ -12,6 +12,7 @@ import {MapControls} from '../components/map/MapControls';
 import {MapSearch} from '../components/map/MapSearch';
 import {MapStatus} from '../components/map/MapStatus';
 import {MapTopBar} from '../components/map/MapTopBar';
+import {StatusBarScrim} from '../components/map/StatusBarScrim';
 import {PlaceSheet} from '../components/place/PlaceSheet';
 import {MIN_PLACES_ZOOM} from '../domain/map/projection';
 import {getResultViewport, type MapSearchResult} from '../domain/map/searchMap';
@@ -54,6 +55,7 @@ function MapContent({mapNavigation}: {mapNavigation: MapNavigation}): ReactEleme
           buildings={content.buildings}
           onPlacePress={selectPlace}
         />
+        <StatusBarScrim />
         <View style={[styles.controls, {top: insets.top + spacing.sm}]}>
           <MapTopBar onSearch={() => setOverlay('search')} />
           <MapStatus content={showsPlaces ? content : null} />

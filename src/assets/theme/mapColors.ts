@@ -20,7 +20,7 @@ export const lightMapColors: MapColors = {
   land: '#F3F5F2',
   water: '#BFE0EE',
   coast: '#A5CFE2',
-  grid: '#E8ECE9',
+  grid: '#ECEFEC',
   building: {fill: '#E0E5E8', stroke: '#CFD7DC'},
   wall: '#C3CDD4',
   categories: {
@@ -35,12 +35,12 @@ export const lightMapColors: MapColors = {
 };
 
 export const darkMapColors: MapColors = {
-  land: '#111D36',
-  water: '#060E1F',
+  land: '#0C172E',
+  water: '#030914',
   coast: '#2C3D62',
-  grid: '#16243F',
+  grid: '#111E38',
   building: {fill: '#243455', stroke: '#2E4167'},
-  wall: '#09122A',
+  wall: '#141F3A',
   categories: {
     fort: {fill: '#4A3335', stroke: '#80513F'},
     monument: {fill: '#3A3170', stroke: '#5F4CA3'},

@@ -60,5 +60,8 @@ export const darkTheme: Theme = {
     headerTop: '#02606B',
     headerBottom: '#073A66',
   },
-  shadows: {card: '0 2px 10px rgba(0, 0, 0, 0.25)', floating: '0 6px 20px rgba(0, 0, 0, 0.5)'},
+  shadows: {
+    card: '0 2px 10px rgba(0, 0, 0, 0.25)',
+    floating: '0 0 0 1px rgba(255, 255, 255, 0.14), 0 6px 20px rgba(0, 0, 0, 0.5)',
+  },
 };

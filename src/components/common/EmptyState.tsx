@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../assets/theme/tokens';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
 import type {Icon} from './icon';
 import {IconDisc} from './IconDisc';
+
+/** A shorter screen gets a smaller icon and title, which keeps the actions in view. */
+const MIN_REGULAR_HEIGHT = 640;
 
 interface EmptyStateProps {
   icon: Icon;
@@ -18,13 +21,14 @@ interface EmptyStateProps {
 /** Fills the rest of a screen that is empty, offline or failed. */
 export function EmptyState({icon, title, description, actions}: EmptyStateProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + spacing.xxxl}]}>
-      <IconDisc icon={icon} size={80} />
+      <IconDisc icon={icon} size={isCompact ? 56 : 80} />
       <AppText
-        variant="display"
+        variant={isCompact ? 'title' : 'display'}
         accessibilityRole="header"
         maxFontSizeMultiplier={1.4}
         style={styles.title}>

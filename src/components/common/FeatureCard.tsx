@@ -1,10 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../assets/theme/tokens';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import type {Icon} from './icon';
 import {IconDisc} from './IconDisc';
+
+/** Of the screen, divided by the font scale. A narrower card has no room for its icon. */
+const MIN_WIDTH_WITH_CONTROL = 340;
 
 interface FeatureCardProps {
   icon: Icon;
@@ -23,9 +26,11 @@ export function FeatureCard({
   isCompact,
   children,
 }: FeatureCardProps): ReactElement {
+  const {width, fontScale} = useWindowDimensions();
+  const hasIcon = !children || width / fontScale >= MIN_WIDTH_WITH_CONTROL;
   return (
     <Card style={[styles.card, isCompact && styles.compact]}>
-      <IconDisc icon={icon} size={isCompact ? 36 : undefined} />
+      {hasIcon && <IconDisc icon={icon} size={isCompact ? 36 : undefined} />}
       <View style={styles.text}>
         <AppText variant="bodyBold">{title}</AppText>
         <AppText variant="secondary" color="textSecondary">

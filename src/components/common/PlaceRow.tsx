@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {radii, spacing} from '../../assets/theme/tokens';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {createThemedStyles} from '../../hooks/useTheme';
 import type {Place} from '../../models/place';
 import {AppText} from './AppText';
@@ -13,7 +14,7 @@ const BADGE_SIZE = 44;
 interface PlaceRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   place: Place;
   description: string;
-  /** Trailing content. */
+  /** Trailing content; below the description with large text. */
   children?: ReactNode;
 }
 
@@ -24,6 +25,7 @@ export function PlaceRow({
   ...touchableProps
 }: PlaceRowProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   return (
     <Touchable {...touchableProps} style={styles.row}>
       <CategoryBadge place={place} size={BADGE_SIZE} />
@@ -34,8 +36,9 @@ export function PlaceRow({
         <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
           {description}
         </AppText>
+        {isStacked && children}
       </View>
-      {children}
+      {!isStacked && children}
     </Touchable>
   );
 }

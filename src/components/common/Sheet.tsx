@@ -3,12 +3,12 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {useFocusEffect} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
+import {useBackHandler} from '../../hooks/useBackHandler';
 import {createThemedStyles} from '../../hooks/useTheme';
 
 interface SheetProps {
@@ -36,15 +36,7 @@ export function Sheet({onClose, children}: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        sheetRef.current?.close();
-        return true;
-      });
-      return () => subscription.remove();
-    }, []),
-  );
+  useBackHandler(useCallback(() => sheetRef.current?.close(), []));
 
   return (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose} accessibilityViewIsModal>

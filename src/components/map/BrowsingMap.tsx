@@ -3,7 +3,7 @@ import {useAnimatedReaction} from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {CITIES} from '../../assets/strings/en/cities';
-import {selectCaptionedPins, selectVisibleCities} from '../../domain/map/captions';
+import {assignCaptionSides, selectVisibleCities} from '../../domain/map/captions';
 import {buildPinIndex, listPins, type MapPin} from '../../domain/map/clusters';
 import {CITY_ZOOM} from '../../domain/map/projection';
 import {useFacingDirection} from '../../hooks/useFacingDirection';
@@ -45,11 +45,13 @@ export function BrowsingMap({
   const markers = useMemo(() => {
     const size = {width: width + 2 * MARKER_MARGIN, height: height + 2 * MARKER_MARGIN};
     const pins = listPins(pinIndex, viewport, size);
-    const captionedPins = selectCaptionedPins(pins, viewport);
+    const captionSides = assignCaptionSides(pins, viewport);
     const handlePinPress = ({coordinate, place, cluster}: MapPin): void =>
       cluster ? moveTo({center: coordinate, zoom: cluster.expansionZoom}) : onPlacePress(place);
     return [
-      ...pins.map(pin => buildPinMarker(pin, captionedPins.has(pin), () => handlePinPress(pin))),
+      ...pins.map((pin, index) =>
+        buildPinMarker(pin, captionSides[index], () => handlePinPress(pin)),
+      ),
       ...selectVisibleCities(CITIES, viewport, size).map(city =>
         buildCityMarker(city, () => moveTo({center: city, zoom: CITY_ZOOM})),
       ),

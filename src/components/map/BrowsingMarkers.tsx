@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {i18n} from '../../assets/strings/i18n';
 import {fontFamilies, MIN_TOUCH_SIZE, palette, radii} from '../../assets/theme/tokens';
-import {CAPTION_SIZE, CITY_SIZE, PIN_RADIUS} from '../../domain/map/captions';
+import {CAPTION_SIZE, type CaptionSide, PIN_RADIUS} from '../../domain/map/captions';
 import type {MapPin} from '../../domain/map/clusters';
 import {createThemedStyles} from '../../hooks/useTheme';
 import type {City} from '../../models/map';
@@ -17,12 +17,17 @@ const CLUSTER_WIDTH = 64;
 const MAX_SHOWN_COUNT = 99;
 const CITY_DOT_SIZE = 12;
 
-function PinView({pin, hasCaption}: {pin: MapPin; hasCaption: boolean}): ReactElement {
+function PinView({pin, captionSide}: {pin: MapPin; captionSide?: CaptionSide}): ReactElement {
   const styles = useStyles();
   const placeCount = pin.cluster?.placeCount;
   return (
-    <>
+    <View style={[styles.pin, captionSide === 'above' && styles.reversed]}>
       <PlacePin place={pin.place} />
+      {captionSide && (
+        <View style={styles.caption}>
+          <Caption>{pin.place.name}</Caption>
+        </View>
+      )}
       {placeCount && (
         <View style={styles.count}>
           <AppText
@@ -34,30 +39,29 @@ function PinView({pin, hasCaption}: {pin: MapPin; hasCaption: boolean}): ReactEl
           </AppText>
         </View>
       )}
-      {hasCaption && (
-        <View style={styles.caption}>
-          <Caption>{pin.place.name}</Caption>
-        </View>
-      )}
-    </>
+    </View>
   );
 }
 
-export function buildPinMarker(pin: MapPin, hasCaption: boolean, onPress: () => void): MapMarker {
+export function buildPinMarker(
+  pin: MapPin,
+  captionSide: CaptionSide | undefined,
+  onPress: () => void,
+): MapMarker {
   const {coordinate, place, cluster} = pin;
   const {name, featureType} = place;
-  const size = hasCaption
+  const size = captionSide
     ? {width: CAPTION_SIZE.width, height: PIN_ANCHOR_Y + PIN_RADIUS + CAPTION_SIZE.height}
     : {width: cluster ? CLUSTER_WIDTH : MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE};
   const accessibilityLabel = cluster
     ? i18n.t('map.cluster', {name, otherCount: cluster.placeCount - 1})
     : i18n.t('map.pin', {name, featureType});
   return {
-    key: `${place.id}:${cluster?.placeCount ?? hasCaption}`,
+    key: `${place.id}:${cluster?.placeCount ?? captionSide}`,
     coordinate,
     ...size,
-    anchorY: PIN_ANCHOR_Y,
-    view: <PinView pin={pin} hasCaption={hasCaption} />,
+    anchorY: captionSide === 'above' ? size.height - PIN_ANCHOR_Y : PIN_ANCHOR_Y,
+    view: <PinView pin={pin} captionSide={captionSide} />,
     button: {accessibilityLabel, onPress},
   };
 }
@@ -76,7 +80,8 @@ export function buildCityMarker(city: City, onPress: () => void): MapMarker {
   return {
     key: `city:${city.name}`,
     coordinate: city,
-    ...CITY_SIZE,
+    width: CAPTION_SIZE.width,
+    height: MIN_TOUCH_SIZE,
     anchorY: CITY_DOT_SIZE / 2,
     view: <CityView name={city.name} />,
     button: {accessibilityLabel: city.name, onPress},
@@ -97,7 +102,9 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: palette.navy,
   },
   countText: {fontFamily: fontFamilies.bold, fontSize: 11},
-  caption: {marginTop: PIN_RADIUS - PIN_ANCHOR_Y},
+  pin: {flex: 1},
+  reversed: {flexDirection: 'column-reverse'},
+  caption: {marginVertical: PIN_RADIUS - PIN_ANCHOR_Y},
   city: {alignItems: 'center', gap: 1},
   cityDot: {
     width: CITY_DOT_SIZE,

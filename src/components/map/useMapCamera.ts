@@ -67,6 +67,7 @@ function buildGesture(
   isEnabled: boolean,
 ): ComposedGesture {
   const pan = Gesture.Pan()
+    .withTestId('map-pan')
     .enabled(isEnabled)
     .averageTouches(true)
     .onStart(() => cancelAnimation(camera))
@@ -77,6 +78,7 @@ function buildGesture(
       camera.set(withTiming(panCamera(camera.get(), deltaX, deltaY, size), TRANSITION));
     });
   const pinch = Gesture.Pinch()
+    .withTestId('map-pinch')
     .enabled(isEnabled)
     .onChange(({scaleChange, focalX, focalY}) =>
       camera.set(zoomCamera(camera.get(), scaleChange, {x: focalX, y: focalY}, size)),

@@ -8,8 +8,8 @@ import {AppText} from '../common/AppText';
 import {CURVE_HEIGHT, CurvedBackground} from '../common/CurvedBackground';
 
 /** The height of everything else on the screen, at the default text size. */
-const CONTENT_HEIGHT = 460;
-const MIN_ILLUSTRATION_HEIGHT = 72;
+const CONTENT_HEIGHT = 480;
+const MIN_ILLUSTRATION_HEIGHT = 64;
 const MAX_ILLUSTRATION_HEIGHT = 230;
 
 export function OnboardingHero(): ReactElement {

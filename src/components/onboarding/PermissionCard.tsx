@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../hooks/useTheme';
 import type {PermissionName} from '../../models/permissions';
@@ -13,6 +14,7 @@ import {FeatureCard} from '../common/FeatureCard';
 import {IconDisc} from '../common/IconDisc';
 
 const ICONS = {camera: Camera, location: MapPin};
+const MIN_REGULAR_SCREEN_HEIGHT = 720;
 
 interface PermissionCardProps {
   name: PermissionName;
@@ -25,16 +27,18 @@ export function PermissionCard({name, wasRequested, onRequest}: PermissionCardPr
   const {colors} = useTheme();
   const {permissions} = useServices();
   const status = useAppSelector(state => state.permissions[name]);
+  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_SCREEN_HEIGHT;
   const descriptions = {
     granted: t(`onboarding.${name}.purpose`),
     denied: t(`onboarding.${name}.${wasRequested ? 'declined' : 'purpose'}`),
     blocked: t(`onboarding.${name}.declined`),
     approximate: t('onboarding.approximate'),
-    servicesDisabled: t('location.servicesDisabled.description'),
+    servicesDisabled: t('onboarding.servicesDisabled'),
   };
   return (
     <FeatureCard
       icon={ICONS[name]}
+      isCompact={isCompact}
       title={t(`onboarding.${name}.title`)}
       description={descriptions[status]}>
       {status === 'granted' && (
@@ -56,7 +60,9 @@ export function PermissionCard({name, wasRequested, onRequest}: PermissionCardPr
           variant="secondary"
           label={t('onboarding.settings')}
           accessibilityLabel={t(`onboarding.${name}.openSettings`)}
-          onPress={permissions.openAppSettings}
+          onPress={
+            status === 'blocked' ? permissions.openAppSettings : permissions.openLocationSettings
+          }
         />
       )}
       {(status === 'denied' || status === 'approximate') && (

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, Switch, View} from 'react-native';
 import {palette, spacing} from '../../assets/theme/tokens';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
 import type {Icon} from '../common/icon';
@@ -23,10 +24,11 @@ export function SettingsRow({
   footer,
   children,
 }: RowContent & {children?: ReactNode}): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <IconDisc icon={icon} size={36} />
+        {!isLargeText && <IconDisc icon={icon} size={36} />}
         <View style={styles.text}>
           <AppText variant="bodyBold">{title}</AppText>
           {description && (

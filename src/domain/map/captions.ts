@@ -2,13 +2,18 @@ import type {City, MapSize, MapViewport} from '../../models/map';
 import type {MapPin} from './clusters';
 import {createProjector, MIN_PLACES_ZOOM} from './projection';
 
-/** The box of a pin's name, which hangs `PIN_RADIUS` below the pin's centre. */
+/** The box of a pin's name, which starts `PIN_RADIUS` from the pin's centre. */
 export const CAPTION_SIZE = {width: 104, height: 32};
 export const PIN_RADIUS = 17;
-/** The box of a city's dot and name, whose centre is near the dot. */
-export const CITY_SIZE = {width: 104, height: 44};
 
 const MEAN_CHARACTER_WIDTH = 7;
+/** Chinese, Japanese and Korean characters, which take twice the width. */
+const WIDE_CHARACTERS = /[\u3000-\ud7af]/g;
+const PIN_OBSTACLE_SIZE = {width: 32, height: 32};
+const CITY_OBSTACLE_HEIGHT = 30;
+
+const CAPTION_SIDES = ['below', 'above'] as const;
+export type CaptionSide = (typeof CAPTION_SIDES)[number];
 
 /** In points from the viewport's centre to the centre of the box. */
 interface Box extends MapSize {
@@ -24,42 +29,38 @@ function isOverlapping(first: Box, second: Box): boolean {
 }
 
 function estimateCaptionSize(name: string): MapSize {
-  const width = name.length * MEAN_CHARACTER_WIDTH;
+  const width = (name.length + (name.match(WIDE_CHARACTERS)?.length ?? 0)) * MEAN_CHARACTER_WIDTH;
   return width > CAPTION_SIZE.width ? CAPTION_SIZE : {width, height: CAPTION_SIZE.height / 2};
 }
 
-/** Keeps, in order, each item whose box overlaps neither an obstacle nor an item kept before. */
-function selectWithoutOverlap<Item>(
-  items: readonly Item[],
-  getBox: (item: Item) => Box,
-  obstacles: Box[],
-): Item[] {
-  const occupiedBoxes = [...obstacles];
-  return items.filter(item => {
-    const box = getBox(item);
-    const isFree = !occupiedBoxes.some(other => isOverlapping(box, other));
-    if (isFree) {
-      occupiedBoxes.push(box);
-    }
-    return isFree;
-  });
+/** Adds `box` to `occupiedBoxes` unless it overlaps one of them. */
+function claimBox(occupiedBoxes: Box[], box: Box): boolean {
+  const isFree = !occupiedBoxes.some(other => isOverlapping(box, other));
+  if (isFree) {
+    occupiedBoxes.push(box);
+  }
+  return isFree;
 }
 
-/** Returns the single pins whose name covers no other pin or name. Earlier pins win. */
-export function selectCaptionedPins(pins: MapPin[], viewport: MapViewport): Set<MapPin> {
+/**
+ * Returns, for each pin, the side on which its name covers no other pin or name; undefined for a
+ * cluster or where neither side is free. Earlier pins win.
+ */
+export function assignCaptionSides(
+  pins: MapPin[],
+  viewport: MapViewport,
+): (CaptionSide | undefined)[] {
   const project = createProjector(viewport);
-  const pinBoxes = pins.map(({coordinate: {lat, lon}}) => ({
-    ...project(lat, lon),
-    width: 2 * PIN_RADIUS,
-    height: 2 * PIN_RADIUS - 1,
-  }));
-  function getCaptionBox({coordinate, place}: MapPin): Box {
-    const {x, y} = project(coordinate.lat, coordinate.lon);
+  const centers = pins.map(({coordinate}) => project(coordinate.lat, coordinate.lon));
+  const occupiedBoxes = centers.map(center => ({...center, ...PIN_OBSTACLE_SIZE}));
+  return pins.map(({place, cluster}, index) => {
+    const {x, y} = centers[index];
     const size = estimateCaptionSize(place.name);
-    return {x, y: y + PIN_RADIUS + size.height / 2, ...size};
-  }
-  const singlePins = pins.filter(pin => !pin.cluster);
-  return new Set(selectWithoutOverlap(singlePins, getCaptionBox, pinBoxes));
+    const offsetY = PIN_RADIUS + size.height / 2;
+    const claimSide = (side: CaptionSide): boolean =>
+      claimBox(occupiedBoxes, {x, y: side === 'below' ? y + offsetY : y - offsetY, ...size});
+    return cluster ? undefined : CAPTION_SIDES.find(claimSide);
+  });
 }
 
 /** Returns the cities within `size` that do not overlap. Earlier cities win. */
@@ -74,9 +75,13 @@ export function selectVisibleCities(
   const project = createProjector(viewport);
   const getBox = ({lat, lon, name}: City): Box => ({
     ...project(lat, lon),
-    width: Math.max(CITY_SIZE.height, estimateCaptionSize(name).width),
-    height: CITY_SIZE.height,
+    width: estimateCaptionSize(name).width,
+    height: CITY_OBSTACLE_HEIGHT,
   });
   const view = {x: 0, y: 0, ...size};
-  return selectWithoutOverlap(cities, getBox, []).filter(city => isOverlapping(getBox(city), view));
+  const occupiedBoxes: Box[] = [];
+  // Cities out of view claim their boxes too, so that panning does not change the selection.
+  return cities
+    .filter(city => claimBox(occupiedBoxes, getBox(city)))
+    .filter(city => isOverlapping(getBox(city), view));
 }

@@ -5,7 +5,7 @@ import {EARTH_RADIUS_M, normalizeOffsetDeg, RADIANS_PER_DEGREE} from '../geo/sph
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19.5;
 /** Shows the places within a few minutes' walk. */
-export const STREET_ZOOM = 16;
+export const STREET_ZOOM = 16.8;
 /** Shows a city's centre. */
 export const CITY_ZOOM = 14.5;
 /** Below this zoom the map shows cities in place of landmarks. */

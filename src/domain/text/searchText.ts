@@ -13,19 +13,19 @@ const LETTER_SUBSTITUTES: Record<string, string> = {
   ς: 'σ',
 };
 const SUBSTITUTED_LETTERS = new RegExp(`[${Object.keys(LETTER_SUBSTITUTES).join('')}]`, 'g');
-const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f]|['‘’ʻ]/g;
+const IGNORED_CHARACTERS = /[\u0300-\u036f]|['‘’ʻ.]/g;
 
-/** Removes case, accents and apostrophes, so that "Ħaġar Qim" equals "hagar qim". */
+/** Removes case, accents, apostrophes and full stops, so that "Ħaġar Qim" equals "hagar qim". */
 export function toSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replace(IGNORED_CHARACTERS, '')
     .replace(SUBSTITUTED_LETTERS, letter => LETTER_SUBSTITUTES[letter]);
 }
 
 /** Returns a test for whether a `toSearchText` result contains every word of `query`. */
 export function createQueryMatcher(query: string): (searchText: string) => boolean {
-  const words = toSearchText(query).split(/[\s.,-]+/);
+  const words = toSearchText(query).split(/[\s,-]+/);
   return searchText => words.every(word => searchText.includes(word));
 }

@@ -1,15 +1,15 @@
 export const credits = {
   title: 'Data credits',
-  description: 'Who makes Yonder’s maps and stories',
+  description: 'Behind the maps and stories',
   openStreetMap: {
     title: 'OpenStreetMap',
     description:
-      'Places, buildings and paths: © OpenStreetMap contributors, under the Open Database License.',
+      '© OpenStreetMap contributors. Places, buildings and paths, under the Open Database License.',
   },
   wikipedia: {
     title: 'Wikipedia',
     description:
-      'Stories by Wikipedia’s contributors, shortened or adapted, under CC BY-SA 4.0. Each one links to its article.',
+      'Stories by Wikipedia’s contributors, shortened or adapted, under CC\u00A0BY-SA\u00A04.0. Each one links to its article.',
   },
   parkService: {
     title: 'National Park Service',

@@ -1,6 +1,6 @@
 export const nearby = {
   title: 'Nearby',
-  description: 'Named places within {{radius}}',
+  description: 'Places within {{radius}}',
   countOne: '1 place within {{radius}}',
   countOther: '{{placeCount}} places within {{radius}}',
   openMap: 'Open the map',
@@ -22,7 +22,7 @@ export const nearby = {
     description: 'The map shows what lies farther away.',
   },
   offline: 'Places appear when you’re back online. Next time, download the area on the map.',
-  areaNotCovered: 'You can still explore other areas on the map.',
+  areaNotCovered: 'You can still explore other areas.',
   noMatch: {
     title: 'Nothing matches',
     description: 'No place around you fits that. Check the spelling, or try one word of the name.',

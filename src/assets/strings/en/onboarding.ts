@@ -6,7 +6,7 @@ export const onboarding = {
   camera: {
     title: 'Camera',
     purpose: 'Shows names over what you see',
-    declined: 'Off. Nearby places and stories still work.',
+    declined: 'Off. Nearby and stories still work.',
     granted: 'Camera allowed',
     allow: 'Allow camera',
     openSettings: 'Allow camera in Settings',
@@ -19,7 +19,8 @@ export const onboarding = {
     allow: 'Allow location',
     openSettings: 'Allow location in Settings',
   },
-  approximate: 'Telling landmarks apart takes your precise location.',
+  approximate: 'Yonder needs your precise location.',
+  servicesDisabled: 'Your phone’s location services are off.',
   allow: 'Allow',
   settings: 'Settings',
 } as const;

@@ -16,7 +16,7 @@ export const settings = {
   labelCap: {
     title: 'Labels at once',
     explorer: 'The most that the camera shows',
-    free: 'With Explorer. You see the nearest 3 now.',
+    free: 'With Explorer. Free shows 3.',
   },
   introModel: {
     title: 'Friendly introductions',
