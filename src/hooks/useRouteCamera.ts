@@ -9,12 +9,15 @@ import {
 import type {LocalPoint} from '../domain/geo/localFrame';
 import {computeViewpoint} from '../domain/guidance/groundDots';
 import type {ActiveSession} from '../domain/guidance/guidanceSession';
+import {computeLocalDistanceM} from '../domain/guidance/routeTrack';
 import type {Viewport} from '../domain/pose/projection';
 import type {OrientationTracking} from './useCameraOrientation';
 import {useViewport} from './useViewport';
 
 /** Spans the time between two samples. It follows the user's own motion, so it is never reduced. */
 const VIEWPOINT_TIMING = {duration: 1000, easing: Easing.linear, reduceMotion: ReduceMotion.Never};
+/** A longer move, as after the screen was locked, would rush the trail past the user. */
+const MAX_GLIDE_DISTANCE_M = 20;
 
 /** What the UI thread needs to project a point of the route's frame. */
 export interface RouteCamera {
@@ -33,7 +36,9 @@ export function useRouteCamera(
   const viewpoint = useSharedValue({eastM, northM});
 
   useEffect(() => {
-    viewpoint.set(withTiming({eastM, northM}, VIEWPOINT_TIMING));
+    const target = {eastM, northM};
+    const isJump = computeLocalDistanceM(viewpoint.get(), target) > MAX_GLIDE_DISTANCE_M;
+    viewpoint.set(isJump ? target : withTiming(target, VIEWPOINT_TIMING));
   }, [eastM, northM, viewpoint]);
 
   return useMemo(() => ({orientation, viewpoint, viewport}), [orientation, viewpoint, viewport]);

@@ -11,7 +11,7 @@ import type {ScreenProps} from '../navigation/routes';
 
 export function GuidanceScreen({navigation, route}: ScreenProps<'Guidance'>): ReactElement {
   const {place} = route.params;
-  const session = useGuidanceSession(place);
+  const session = useGuidanceSession(place, navigation.goBack);
   usePositionWatch(session.state !== 'arrived');
 
   return (

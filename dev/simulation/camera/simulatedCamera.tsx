@@ -1,5 +1,6 @@
 import {type ReactElement, useId, useMemo, useSyncExternalStore} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import Svg, {Defs, G, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {normalizeOffsetDeg, RADIANS_PER_DEGREE} from '../../../src/domain/geo/sphere';
 import {useAppSelector} from '../../../src/redux/hooks';
@@ -58,7 +59,7 @@ export function createSimulatedCamera(device: SimulatedDevice): Camera {
       device.subscribe,
       device.getState,
     );
-    const {width, height} = useWindowDimensions();
+    const {width, height} = useSafeAreaFrame();
     const places = useAppSelector(selectPlaces);
     const buildings = useAppSelector(selectBuildings);
     const surfaces = useMemo(

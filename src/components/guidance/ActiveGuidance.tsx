@@ -47,7 +47,10 @@ export function ActiveGuidance({session, onStop}: ActiveGuidanceProps): ReactEle
       )}
       <View style={[styles.header, {paddingTop: insets.top + spacing.sm}]}>
         <InstructionBanner session={session} />
-        <GuidanceStatusLine headingAccuracyDeg={headingAccuracyDeg} />
+        <GuidanceStatusLine
+          hasRoute={session.state === 'active'}
+          headingAccuracyDeg={headingAccuracyDeg}
+        />
       </View>
       <View
         style={!isMapEnlarged && styles.cameraArea}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, useDerivedValue} from 'react-native-reanimated';
 import {palette, radii} from '../../assets/theme/tokens';
 import {computeDistanceM} from '../../domain/geo/sphere';
 import type {ActiveSession} from '../../domain/guidance/guidanceSession';
@@ -11,8 +11,10 @@ import {useDistanceFormatter} from '../../hooks/useDistanceFormatter';
 import type {RouteCamera} from '../../hooks/useRouteCamera';
 import {LabelPlate, MAX_LABEL_WIDTH} from '../camera/LabelPlate';
 
-/** The plate, its leader line and its dot, with room for the largest text. */
-const LABEL_HEIGHT = 96;
+/** The leader line starts behind the middle of the plate, whatever the size of its text. */
+const POINTER_HEIGHT = 56;
+const PLATE_HEIGHT = 44;
+const DOT_SIZE = 9;
 const MIN_ANCHOR_HEIGHT_M = 3;
 
 interface DestinationLabelProps {
@@ -29,43 +31,65 @@ export function DestinationLabel({session, camera, minY}: DestinationLabelProps)
   const {eastM, northM} = toTrackPoint(progress.track, place.featurePoint);
   const heightM = Math.max(place.heightM ?? place.estimatedHeightM ?? 0, MIN_ANCHOR_HEIGHT_M);
 
-  const projectionStyle = useAnimatedStyle(() => {
+  const anchor = useDerivedValue(() => {
     const currentOrientation = orientation.get();
-    const offset = {
-      ...subtractPoint({eastM, northM}, viewpoint.get()),
-      upM: heightM - CAMERA_HEIGHT_M,
-    };
-    const anchor = currentOrientation && projectToScreen(offset, currentOrientation, viewport);
-    if (!anchor || anchor.depthM <= 0) {
-      return {opacity: 0};
-    }
-    const top = Math.max(anchor.y - LABEL_HEIGHT, minY);
-    return {opacity: 1, transform: [{translateX: anchor.x}, {translateY: top}]};
+    const offset = subtractPoint({eastM, northM}, viewpoint.get());
+    const point =
+      currentOrientation &&
+      projectToScreen({...offset, upM: heightM - CAMERA_HEIGHT_M}, currentOrientation, viewport);
+    return point && point.depthM > 0 ? point : null;
+  });
+  const pointerStyle = useAnimatedStyle(() => {
+    const point = anchor.get();
+    return point && point.y > minY
+      ? {opacity: 1, transform: [{translateX: point.x}, {translateY: point.y}]}
+      : {opacity: 0};
+  });
+  const plateStyle = useAnimatedStyle(() => {
+    const point = anchor.get();
+    const top = point ? Math.max(point.y - POINTER_HEIGHT - PLATE_HEIGHT / 2, minY) : 0;
+    return point
+      ? {opacity: 1, transform: [{translateX: point.x}, {translateY: top}]}
+      : {opacity: 0};
   });
 
   return (
-    <Animated.View testID="destination-label" style={[styles.label, projectionStyle]}>
-      <LabelPlate
-        place={place}
-        distance={formatDistance(computeDistanceM(position, place.featurePoint))}
-        isHighlighted
-      />
-      <View style={styles.line} />
-      <View style={styles.dot} />
-    </Animated.View>
+    <>
+      <Animated.View style={[styles.pointer, pointerStyle]}>
+        <View style={styles.line} />
+        <View style={styles.dot} />
+      </Animated.View>
+      <Animated.View testID="destination-label" style={[styles.plate, plateStyle]}>
+        <LabelPlate
+          place={place}
+          distance={formatDistance(computeDistanceM(position, place.featurePoint))}
+          isHighlighted
+        />
+      </Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {
+  plate: {
     position: 'absolute',
     left: -MAX_LABEL_WIDTH / 2,
     top: 0,
     width: MAX_LABEL_WIDTH,
-    height: LABEL_HEIGHT,
     alignItems: 'center',
-    justifyContent: 'flex-end',
   },
-  line: {width: 1.5, height: 28, backgroundColor: palette.white},
-  dot: {width: 9, height: 9, borderRadius: radii.pill, backgroundColor: palette.white},
+  pointer: {
+    position: 'absolute',
+    left: -DOT_SIZE / 2,
+    top: -POINTER_HEIGHT,
+    height: POINTER_HEIGHT,
+    alignItems: 'center',
+  },
+  line: {flex: 1, width: 1.5, backgroundColor: palette.white},
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: palette.white,
+  },
 });

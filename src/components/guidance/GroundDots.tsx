@@ -15,7 +15,7 @@ import type {RouteCamera} from '../../hooks/useRouteCamera';
 /** Each dot is a circle of this radius that a transform flattens, which needs no layout pass. */
 const BASE_RADIUS = 40;
 /** Below this a distant dot flickers between pixels. */
-const MIN_RADIUS = 1.25;
+const MIN_RADIUS = 1.75;
 
 const Dot = memo(function Dot({eastM, northM, camera}: LocalPoint & {camera: RouteCamera}) {
   const {orientation, viewpoint, viewport} = camera;

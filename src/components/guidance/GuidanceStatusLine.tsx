@@ -17,6 +17,7 @@ import {selectPosition} from '../../redux/slices/positionSlice';
 import {CameraPill} from '../camera/CameraPill';
 import type {Icon} from '../common/icon';
 
+/** Counted from the moment that there is a route to walk. */
 const SAFETY_REMINDER_MS = 8000;
 
 interface Status {
@@ -25,7 +26,12 @@ interface Status {
   remedy?: {label: string; onPress(): void};
 }
 
-function useStatus(headingAccuracyDeg: number): Status | null {
+interface GuidanceStatusLineProps {
+  hasRoute: boolean;
+  headingAccuracyDeg: number;
+}
+
+function useStatus({hasRoute, headingAccuracyDeg}: GuidanceStatusLineProps): Status | null {
   const {t} = useTranslation();
   const locationProblem = useLocationProblem();
   const cameraProblem = useCameraProblem();
@@ -36,9 +42,12 @@ function useStatus(headingAccuracyDeg: number): Status | null {
   const [isReminderDue, setIsReminderDue] = useState(true);
 
   useEffect(() => {
+    if (!hasRoute) {
+      return undefined;
+    }
     const timer = setTimeout(() => setIsReminderDue(false), SAFETY_REMINDER_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [hasRoute]);
 
   if (locationProblem) {
     return {icon: MapPinOff, text: locationProblem.title, remedy: locationProblem.remedies[0]};
@@ -58,12 +67,8 @@ function useStatus(headingAccuracyDeg: number): Status | null {
 }
 
 /** Shows the most pressing condition, if any. */
-export function GuidanceStatusLine({
-  headingAccuracyDeg,
-}: {
-  headingAccuracyDeg: number;
-}): ReactElement | null {
-  const status = useStatus(headingAccuracyDeg);
+export function GuidanceStatusLine(props: GuidanceStatusLineProps): ReactElement | null {
+  const status = useStatus(props);
   useAnnouncement(status?.text ?? null);
   if (!status) {
     return null;

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {formatWalkingTime} from '../../assets/strings/formatGuidance';
-import {radii, spacing} from '../../assets/theme/tokens';
+import {radii, SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
 import type {ActiveSession, RoutingSession} from '../../domain/guidance/guidanceSession';
 import {getInstruction} from '../../domain/guidance/instruction';
 import {
@@ -22,14 +22,13 @@ import {useAppDispatch} from '../../redux/hooks';
 import {guidanceEventOccurred} from '../../redux/slices/guidanceSlice';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
-import {IconDisc} from '../common/IconDisc';
 import {MapAttribution} from '../common/MapAttribution';
 import {Skeleton} from '../common/Skeleton';
 import {Touchable} from '../common/Touchable';
 import {GuidancePanel} from './GuidancePanel';
 import {RouteMap} from './RouteMap';
 
-const INSET_HEIGHT_FRACTION = 0.16;
+const INSET_HEIGHT_FRACTION = 0.17;
 
 function RemainingDistance({progress}: {progress: RouteProgress}): ReactElement {
   const {t} = useTranslation();
@@ -70,25 +69,24 @@ export function RoutePanel({
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
   const insetHeight = useSafeAreaFrame().height * INSET_HEIGHT_FRACTION;
+  const ResizeIcon = isMapEnlarged ? ChevronDown : ChevronUp;
   const isActive = session.state === 'active';
 
   return (
     <GuidancePanel style={isMapEnlarged && styles.fill}>
-      <View style={[styles.map, isMapEnlarged ? styles.fill : {height: insetHeight}]}>
-        {isActive && (
-          <RouteMap session={session} orientation={orientation} isEnlarged={isMapEnlarged} />
-        )}
+      <View style={[styles.mapSection, isMapEnlarged && styles.fill]}>
+        <View style={[styles.map, isMapEnlarged ? styles.fill : {height: insetHeight}]}>
+          {isActive && (
+            <RouteMap session={session} orientation={orientation} isEnlarged={isMapEnlarged} />
+          )}
+        </View>
+        <MapAttribution style={styles.attribution} />
         {onToggleMap && (
           <Touchable
             accessibilityLabel={t(isMapEnlarged ? 'guidance.shrinkMap' : 'guidance.enlargeMap')}
             onPress={onToggleMap}
             style={styles.resizeButton}>
-            <IconDisc
-              icon={isMapEnlarged ? Minimize2 : Maximize2}
-              size={28}
-              color={colors.text}
-              backgroundColor={colors.surface}
-            />
+            <ResizeIcon size={20} color={colors.textSecondary} />
           </Touchable>
         )}
       </View>
@@ -106,11 +104,8 @@ export function RoutePanel({
           {isActive ? (
             <RemainingDistance progress={session.progress} />
           ) : (
-            <View style={styles.skeleton}>
-              <Skeleton width={140} height={20} />
-            </View>
+            <Skeleton width={140} height={20} />
           )}
-          <MapAttribution style={styles.attribution} />
         </View>
         <Button
           label={t('guidance.stop')}
@@ -127,14 +122,22 @@ export function RoutePanel({
 
 const useStyles = createThemedStyles(({colors}) => ({
   fill: {flex: 1},
+  // Reaches into the panel's top padding, where the chevron of the resize button sits.
+  mapSection: {
+    flexShrink: 1,
+    marginTop: -SCREEN_MARGIN,
+    paddingTop: SCREEN_MARGIN,
+    marginBottom: -spacing.sm,
+  },
   map: {
     flexShrink: 1,
     borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',
   },
-  resizeButton: {flex: 1, alignItems: 'flex-end', padding: spacing.sm},
+  attribution: {textAlign: 'left', marginTop: spacing.xs},
+  resizeButton: {...StyleSheet.absoluteFill, alignItems: 'center'},
   footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  skeleton: {paddingVertical: 6},
-  attribution: {textAlign: 'left'},
 }));

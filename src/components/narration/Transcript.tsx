@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {type LayoutRectangle, ScrollView, StyleSheet} from 'react-native';
+import {type LayoutRectangle, ScrollView, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
 import {findSentence, groupParagraphs, type Timeline} from '../../domain/narration/timeline';
@@ -17,13 +17,14 @@ import {useTheme} from '../../hooks/useTheme';
 import {useAppSelector} from '../../redux/hooks';
 import {selectNarration} from '../../redux/slices/narrationSlice';
 import {AppText} from '../common/AppText';
+import {EdgeFade} from './EdgeFade';
 
 /** After the user scrolls, the text stays where they put it for this long. */
 const FOLLOW_DELAY_MS = 5000;
 /** The text scrolls again after this many characters, so a long sentence stays in view. */
 const FOLLOW_STEP_LENGTH = 40;
 /** The spoken line rests this far down the visible height. */
-const FOLLOW_ANCHOR_FRACTION = 0.3;
+const FOLLOW_ANCHOR_FRACTION = 0.35;
 
 interface ParagraphProps {
   text: string;
@@ -107,26 +108,32 @@ export function Transcript({timeline, children}: TranscriptProps): ReactElement 
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      onLayout={({nativeEvent}) => setVisibleHeight(nativeEvent.layout.height)}
-      onScrollBeginDrag={recordDrag}
-      onScrollEndDrag={recordDrag}
-      contentContainerStyle={styles.content}>
-      {paragraphs.map(sentences => (
-        <Paragraph
-          key={sentences[0].startOffset}
-          text={timeline.text}
-          sentences={sentences}
-          currentSentence={sentences === currentParagraph ? currentSentence : null}
-          onMeasure={recordLayout}
-        />
-      ))}
-      {children}
-    </ScrollView>
+    <View style={styles.transcript}>
+      <ScrollView
+        ref={scrollRef}
+        onLayout={({nativeEvent}) => setVisibleHeight(nativeEvent.layout.height)}
+        onContentSizeChange={scrollToVoice}
+        onScrollBeginDrag={recordDrag}
+        onScrollEndDrag={recordDrag}
+        contentContainerStyle={styles.content}>
+        {paragraphs.map(sentences => (
+          <Paragraph
+            key={sentences[0].startOffset}
+            text={timeline.text}
+            sentences={sentences}
+            currentSentence={sentences === currentParagraph ? currentSentence : null}
+            onMeasure={recordLayout}
+          />
+        ))}
+        {children}
+      </ScrollView>
+      <EdgeFade edge="top" />
+      <EdgeFade edge="bottom" />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  transcript: {flex: 1},
   content: {gap: spacing.lg, padding: SCREEN_MARGIN},
 });

@@ -6,7 +6,7 @@ import type {RouteProgress} from './routeProgress';
 import {computeLocalDistanceM, getTrackPoint, toTrackPoint} from './routeTrack';
 
 export const DOT_SPACING_M = 3;
-export const DOT_RADIUS_M = 0.35;
+export const DOT_RADIUS_M = 0.42;
 const FADE_START_M = 12;
 const FADE_END_M = 48;
 /** A nearer dot is under the user's feet, where its projection grows without bound. */

@@ -9,7 +9,6 @@ import {refreshPermissions} from '../../../src/redux/actions/permissionActions';
 import {PAUSED_SESSION_TIMEOUT_MS} from '../../../src/redux/effects/narrationEffects';
 import {
   narrationClosed,
-  narrationLoaded,
   narrationOpened,
   narrationPaused,
   narrationPlayed,
@@ -18,8 +17,10 @@ import {
 } from '../../../src/redux/slices/narrationSlice';
 import {createAppStore} from '../../../src/redux/store';
 import {FakeSpeech} from '../../fakes/FakeSpeech';
+import {FakeSqlite} from '../../fakes/FakeSqlite';
 import {buildPlace} from '../../support/builders';
 import {buildRoute} from '../../support/routeBuilders';
+import {advanceTime, installFakeTimers} from '../../support/storeHarness';
 
 const PLACE = buildPlace({name: 'Old Fort'});
 const STORY = 'The fort was built in 1672. It has five bastions.\n\nA gun fires at noon.';
@@ -29,32 +30,44 @@ const NUMBERED_STORY = Array.from(
   (_, index) => `Sentence ${index + 10} of the tale lasts three seconds.`,
 ).join(' ');
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
-const flushEffects = () => jest.advanceTimersByTimeAsync(0);
+installFakeTimers();
 
 /** Builds the store without any view, as it runs while the screen is locked. */
 async function startNarration(text = STORY, language = 'en') {
   const speech = new FakeSpeech();
-  const sqlite = {openDatabaseAsync: () => new Promise(() => {})};
-  const {services} = createSimulation('', {speech, sqlite});
+  const {services} = createSimulation('', {speech, sqlite: new FakeSqlite()});
   services.language = 'de';
   services.api.fetchRoute = async () => ({kind: 'ok', value: buildRoute([0, 0], [0, 200])});
+  services.api.fetchSources = async placeId => ({
+    kind: 'ok',
+    value: {
+      sources: [
+        {
+          ...PLACE.summary,
+          id: 'story',
+          placeId,
+          title: PLACE.name,
+          text,
+          language,
+          fetchedAt: PLACE.fetchedAt,
+        },
+      ],
+      hasPendingSources: false,
+    },
+  });
   const store = createAppStore(services);
 
   async function dispatch(action) {
     store.dispatch(action);
-    await flushEffects();
+    await advanceTime();
   }
 
   async function endUtterance(outcome) {
     speech.endUtterance(outcome);
-    await flushEffects();
+    await advanceTime();
   }
 
   await dispatch(narrationOpened(PLACE));
-  await dispatch(narrationLoaded({...PLACE.summary, text, language}));
   return {
     speech,
     dispatch,
@@ -109,10 +122,11 @@ describe('reading', () => {
     expect(speech.utterances).toHaveLength(1);
   });
 
-  test('opening another place silences the current story', async () => {
-    const {speech, dispatch} = await startNarration();
+  test('opening another place starts its story from the beginning', async () => {
+    const {speech, dispatch, endUtterance} = await startNarration();
+    await endUtterance();
     await dispatch(narrationOpened(buildPlace({id: 'osm:n2'})));
-    expect(speech.current).toBeNull();
+    expect(speech.current.text).toBe('The fort was built in 1672.');
   });
 });
 
@@ -237,7 +251,7 @@ describe('the lock screen', () => {
   test('the background session ends after a long pause', async () => {
     const {getNotification, dispatch} = await startNarration();
     await dispatch(narrationPaused());
-    await jest.advanceTimersByTimeAsync(PAUSED_SESSION_TIMEOUT_MS);
+    await advanceTime(PAUSED_SESSION_TIMEOUT_MS);
     expect(getNotification()).toBeUndefined();
   });
 });

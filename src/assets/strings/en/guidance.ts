@@ -46,7 +46,7 @@ export const guidance = {
     headOnStreet: 'Head {{direction}} on {{street}}',
     joinPath: 'Head {{direction}} to reach the path',
     joinStreet: 'Head {{direction}} to reach {{street}}',
-    offPath: 'No mapped path from here. Head for {{name}}',
+    offPath: 'No mapped path from here to {{name}}',
     destination: 'Continue to {{name}}',
   },
   prompt: {
@@ -55,7 +55,7 @@ export const guidance = {
     turnAhead: 'In {{distance}}, {{turn}}.',
     turnNow: '{{turn}}.',
     turnAfterTurn: 'Then {{turn}}.',
-    beyondPath: 'From there, find your own way to {{name}}.',
+    beyondPath: '{{name}} lies beyond it.',
     approach: '{{distance}} to {{name}}.',
     offRoute: 'You’ve left the route.',
     arrival: 'You’ve arrived at {{name}}.',
