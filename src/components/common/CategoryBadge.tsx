@@ -1,5 +1,6 @@
 import Anchor from 'lucide-react-native/icons/anchor';
 import Bridge from 'lucide-react-native/icons/bridge';
+import Building from 'lucide-react-native/icons/building-2';
 import Castle from 'lucide-react-native/icons/castle';
 import Church from 'lucide-react-native/icons/church';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -8,7 +9,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Mountain from 'lucide-react-native/icons/mountain';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trees from 'lucide-react-native/icons/trees';
-import University from 'lucide-react-native/icons/university';
 import type {ReactElement} from 'react';
 import {categoryColors, palette} from '../../assets/theme/tokens';
 import type {Place, PlaceCategory} from '../../models/place';
@@ -23,7 +23,7 @@ export const CATEGORY_ICONS: Record<PlaceCategory, Icon> = {
   square: SquareDashed,
   lighthouse: Lighthouse,
   park: Trees,
-  building: University,
+  building: Building,
   other: MapPin,
 };
 
