@@ -23,24 +23,30 @@ export function runToCompletion<Result>(task: SteppedTask<Result>): Result {
   return step.value;
 }
 
-/** Runs the first slice at once and the others from timers. Returns a function that cancels the rest. */
+/** Advances `task` for one slice, and returns its last step. */
+export function runSlice<Result>(task: SteppedTask<Result>): IteratorResult<void, Result> {
+  const deadlineMs = performance.now() + SLICE_DURATION_MS;
+  let step = task.next();
+  while (!step.done && performance.now() < deadlineMs) {
+    step = task.next();
+  }
+  return step;
+}
+
+/** Runs the first slice at once and the others from timers. Returns a function that cancels them. */
 export function runInSlices<Result>(
   task: SteppedTask<Result>,
   onComplete: (result: Result) => void,
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  function runSlice(): void {
-    const deadlineMs = performance.now() + SLICE_DURATION_MS;
-    let step = task.next();
-    while (!step.done && performance.now() < deadlineMs) {
-      step = task.next();
-    }
+  function runNextSlice(): void {
+    const step = runSlice(task);
     if (step.done) {
       onComplete(step.value);
     } else {
-      timer = setTimeout(runSlice, 0);
+      timer = setTimeout(runNextSlice, 0);
     }
   }
-  runSlice();
+  runNextSlice();
   return () => clearTimeout(timer);
 }

@@ -22,6 +22,18 @@ export function createPolarPoint(bearingDeg: number, distanceM: number): LocalPo
   return {eastM: Math.sin(bearingRad) * distanceM, northM: Math.cos(bearingRad) * distanceM};
 }
 
+/** Returns the distance from `point` to the line through `origin` along the unit vector `direction`. */
+export function computeAcrossDistanceM(
+  origin: LocalPoint,
+  direction: LocalPoint,
+  point: LocalPoint,
+): number {
+  return Math.abs(
+    (point.eastM - origin.eastM) * direction.northM -
+      (point.northM - origin.northM) * direction.eastM,
+  );
+}
+
 export interface RayCrossings {
   /** To the first crossing; Infinity without one. */
   distanceM: number;

@@ -14,6 +14,9 @@ export interface Obstacle {
   id: string;
   heightM: number;
   ring: LocalPoint[];
+  /** A circle around `ring`, which most rays miss. */
+  center: LocalPoint;
+  radiusM: number;
 }
 
 interface GridCell {
@@ -37,16 +40,24 @@ export function getCellIndex(coordinateM: number): number {
 }
 
 function insertBuilding(grid: BuildingGrid, {id, polygon, heightM}: Building): void {
-  const obstacle: Obstacle = {id, heightM: heightM ?? DEFAULT_BUILDING_HEIGHT_M, ring: []};
-  let [westM, southM, eastM, northM] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let index = 0; index < polygon.length; index++) {
-    const vertex = toLocalPoint(grid.frame, polygon[index][0], polygon[index][1]);
-    obstacle.ring.push(vertex);
-    westM = Math.min(westM, vertex.eastM);
-    eastM = Math.max(eastM, vertex.eastM);
-    southM = Math.min(southM, vertex.northM);
-    northM = Math.max(northM, vertex.northM);
+  const ring = polygon.map(vertex => toLocalPoint(grid.frame, vertex[0], vertex[1]));
+  let westM = Infinity;
+  let southM = Infinity;
+  let eastM = -Infinity;
+  let northM = -Infinity;
+  for (let index = 1; index < ring.length; index++) {
+    westM = Math.min(westM, ring[index].eastM);
+    eastM = Math.max(eastM, ring[index].eastM);
+    southM = Math.min(southM, ring[index].northM);
+    northM = Math.max(northM, ring[index].northM);
   }
+  const obstacle: Obstacle = {
+    id,
+    heightM: heightM ?? DEFAULT_BUILDING_HEIGHT_M,
+    ring,
+    center: {eastM: (westM + eastM) / 2, northM: (southM + northM) / 2},
+    radiusM: Math.hypot(eastM - westM, northM - southM) / 2,
+  };
   for (let column = getCellIndex(westM); column * CELL_SIZE_M <= eastM; column++) {
     for (let row = getCellIndex(southM); row * CELL_SIZE_M <= northM; row++) {
       const key = getCellKey(column, row);

@@ -1,5 +1,11 @@
 import type {LocalPoint} from '../geo/localFrame';
-import {createPolarPoint, intersectRing, NORTH} from '../geo/planeGeometry';
+import {
+  computeAcrossDistanceM,
+  computeLocalDistanceM,
+  createPolarPoint,
+  intersectRing,
+  NORTH,
+} from '../geo/planeGeometry';
 import {CAMERA_HEIGHT_M} from '../pose/orientation';
 import type {SteppedTask} from '../steppedTask';
 import {
@@ -33,13 +39,39 @@ export function findContainingBuilding(
 ): Obstacle | undefined {
   return grid.cells
     .get(getCellKey(getCellIndex(point.eastM), getCellIndex(point.northM)))
-    ?.obstacles.find(({ring}) => intersectRing(point, NORTH, ring).count % 2 === 1);
+    ?.obstacles.find(
+      ({ring, center, radiusM}) =>
+        computeLocalDistanceM(point, center) <= radiusM &&
+        intersectRing(point, NORTH, ring).count % 2 === 1,
+    );
 }
 
 /** Returns how far a ray travels until it leaves cell `index` along one axis. */
 function computeCellExitM(originM: number, direction: number, index: number): number {
   const edgeM = (direction > 0 ? index + 1 : index) * CELL_SIZE_M;
   return direction === 0 ? Infinity : (edgeM - originM) / direction;
+}
+
+/** Returns the walls above `minHeightM` that the ray meets within `maxDistanceM`, nearest first. */
+function findWalls(
+  obstacles: Obstacle[],
+  origin: LocalPoint,
+  direction: LocalPoint,
+  minHeightM: number,
+  maxDistanceM: number,
+): Occluder[] {
+  const walls: Occluder[] = [];
+  for (let index = 0; index < obstacles.length; index++) {
+    const {id, heightM, ring, center, radiusM} = obstacles[index];
+    if (heightM > minHeightM && computeAcrossDistanceM(origin, direction, center) <= radiusM) {
+      const {distanceM, count} = intersectRing(origin, direction, ring);
+      // A building that contains the viewpoint is a roof or a position error, and is ignored.
+      if (distanceM <= maxDistanceM && count % 2 === 0) {
+        walls.push({buildingId: id, distanceM, slope: (heightM - CAMERA_HEIGHT_M) / distanceM});
+      }
+    }
+  }
+  return walls.sort((first, second) => first.distanceM - second.distanceM);
 }
 
 /** Visits the cells along the ray, skipping those too low to rise above what is in front. */
@@ -56,17 +88,7 @@ function traceRay(grid: BuildingGrid, origin: LocalPoint, direction: LocalPoint)
     const exitM = Math.min(columnExitM, rowExitM);
     const occludedHeightM = CAMERA_HEIGHT_M + maxSlope * entryM;
     if (cell && cell.maxHeightM > occludedHeightM) {
-      const walls: Occluder[] = [];
-      for (let index = 0; index < cell.obstacles.length; index++) {
-        const {id, heightM, ring} = cell.obstacles[index];
-        const crossings = heightM > occludedHeightM ? intersectRing(origin, direction, ring) : null;
-        // A building that contains the viewpoint is a roof or a position error, and is ignored.
-        if (crossings && crossings.distanceM <= exitM && crossings.count % 2 === 0) {
-          const {distanceM} = crossings;
-          walls.push({buildingId: id, distanceM, slope: (heightM - CAMERA_HEIGHT_M) / distanceM});
-        }
-      }
-      for (const wall of walls.sort((first, second) => first.distanceM - second.distanceM)) {
+      for (const wall of findWalls(cell.obstacles, origin, direction, occludedHeightM, exitM)) {
         if (wall.slope > maxSlope) {
           maxSlope = wall.slope;
           occluders.push(wall);

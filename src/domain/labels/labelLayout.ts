@@ -8,6 +8,7 @@ const MIN_LEADER_LENGTH = 12;
 const EDGE_MARGIN = 8;
 /** Leaves room for the arrow beside a pinned label. */
 const PINNED_EDGE_MARGIN = 32;
+const SIDE_LABEL_HEIGHT_FRACTION = 0.75;
 /** Within this angle of straight behind, a pinned label keeps its side. */
 const SIDE_HYSTERESIS_DEG = 10;
 
@@ -89,15 +90,22 @@ function isRowFree(row: LabelPlacement[], placement: LabelPlacement): boolean {
   return true;
 }
 
+/** A label pinned to a side keeps low, which leaves the rows above the horizon to those in view. */
+function getPreferredY({isPinned, anchorX, anchorY}: LabelPlacement, viewport: Viewport): number {
+  'worklet';
+  const isBesideScreen = isPinned && (anchorX < 0 || anchorX > viewport.width);
+  return isBesideScreen ? viewport.height * SIDE_LABEL_HEIGHT_FRACTION : anchorY;
+}
+
 /** Returns the nearest free row above the anchor, else the nearest below it, else -1. */
 function findFreeRow(
   placement: LabelPlacement,
-  {rowCenters, plateHeight}: LabelArea,
+  {viewport, rowCenters, plateHeight}: LabelArea,
   placedRows: LabelPlacement[][],
   reservedRows: LabelPlacement[][] | null,
 ): number {
   'worklet';
-  const maxCenterAbove = placement.anchorY - MIN_LEADER_LENGTH - plateHeight / 2;
+  const maxCenterAbove = getPreferredY(placement, viewport) - MIN_LEADER_LENGTH - plateHeight / 2;
   let rowAboveIndex = -1;
   for (let index = 0; index < rowCenters.length; index++) {
     const isAbove = rowCenters[index] <= maxCenterAbove;

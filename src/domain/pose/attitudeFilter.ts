@@ -3,12 +3,12 @@ import {RADIANS_PER_DEGREE} from '../geo/sphere';
 
 // Gains and counts are per sample, for a sensor that reports about 60 times a second.
 const REST_GAIN = 0.18;
-const NOISE_GAIN = 0.03;
-const SETTLING_SAMPLE_COUNT = 20;
+const NOISE_GAIN = 0.02;
+const SETTLING_SAMPLE_COUNT = 30;
 
 // Multiples of the noise estimate.
-const MOTION_THRESHOLD = 5;
-const DEADBAND = 1.7;
+const MOTION_THRESHOLD = 7;
+const DEADBAND = 2;
 
 /** The standard deviation of white noise, divided by its mean reversal. */
 const NOISE_PER_REVERSAL = 1.75;
