@@ -1,4 +1,6 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 import {useServices} from '../context/ServicesContext';
 import {classifyDirection} from '../domain/identification/relativeDirection';
 import {rankCandidates} from '../domain/identification/rankCandidates';
@@ -6,18 +8,20 @@ import type {Scene} from '../domain/identification/scene';
 import type {Target} from '../domain/identification/target';
 import type {CameraOrientation} from '../domain/pose/orientation';
 import type {PlaceSelection} from '../models/place';
-import {useAppDispatch, useAppSelector} from '../redux/hooks';
-import {noticeShown} from '../redux/slices/noticeSlice';
+import {useAppSelector} from '../redux/hooks';
 import {selectPlacesStatus} from '../redux/slices/placesSlice';
 import type {OrientationTracking} from './useCameraOrientation';
 import {useDistanceFormatter} from './useDistanceFormatter';
 
 const ALTERNATIVE_COUNT = 2;
+const MISS_DURATION_MS = 5000;
 
 export interface Identification {
   /** Identifies what the camera points at, or says why nothing can be identified. */
   identifyAimedPlace(): void;
   identifyTarget(target: Target): void;
+  /** Why the last tap identified nothing. It clears after a few seconds. */
+  missMessage: string | null;
 }
 
 export function useIdentification(
@@ -27,9 +31,19 @@ export function useIdentification(
 ): Identification {
   const {t} = useTranslation();
   const {haptics} = useServices();
-  const dispatch = useAppDispatch();
   const formatDistance = useDistanceFormatter();
   const placesStatus = useAppSelector(selectPlacesStatus);
+  // An object, so that the same message after another tap restarts the timer.
+  const [miss, setMiss] = useState<{message: string} | null>(null);
+
+  useEffect(() => {
+    if (!miss) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(miss.message);
+    const timer = setTimeout(() => setMiss(null), MISS_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [miss]);
 
   function identifyTarget({place, distanceM}: Target, otherTargets: Target[] = []): void {
     const alternatives = otherTargets.slice(0, ALTERNATIVE_COUNT).map(target => target.place);
@@ -67,9 +81,9 @@ export function useIdentification(
       identifyTarget(best, others);
     } else {
       haptics.playFeedback('warning');
-      dispatch(noticeShown({message: describeMiss(current)}));
+      setMiss({message: describeMiss(current)});
     }
   }
 
-  return {identifyAimedPlace, identifyTarget};
+  return {identifyAimedPlace, identifyTarget, missMessage: miss?.message ?? null};
 }

@@ -23,7 +23,7 @@ export function CalibrationPrompt(): ReactElement {
             style={styles.animation}
           />
         </View>
-        <AppText variant="heading" color="textInverse" isCentered accessibilityRole="header">
+        <AppText variant="bodyBold" color="textInverse" isCentered accessibilityRole="header">
           {t('camera.calibration.title')}
         </AppText>
         <AppText variant="secondary" color="textInverse" isCentered>

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, palette, radii, spacing} from '../../assets/theme/tokens';
+import {MIN_TOUCH_SIZE, palette, spacing} from '../../assets/theme/tokens';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
 import {MAX_LABEL_FONT_SCALE} from './LabelPlate';
@@ -11,6 +11,7 @@ const TOUCH_OVERHANG = (MIN_TOUCH_SIZE - MIN_HEIGHT) / 2;
 interface CameraPillProps {
   text: string;
   leading?: ReactNode;
+  maxLineCount?: number;
   /** White instead of navy. */
   isLight?: boolean;
   /** Makes the whole pill a button. */
@@ -20,10 +21,11 @@ interface CameraPillProps {
   accessibilityLabel?: string;
 }
 
-/** One short line over the camera image. */
+/** A short message over the camera image. */
 export function CameraPill({
   text,
   leading,
+  maxLineCount = 2,
   isLight,
   onPress,
   actionText,
@@ -36,7 +38,11 @@ export function CameraPill({
   const pill = (
     <View style={[styles.pill, isLight && styles.lightPill]}>
       {leading}
-      <AppText {...textProps} numberOfLines={2} style={[styles.text, isLight && styles.darkText]}>
+      <AppText
+        {...textProps}
+        isCentered={!leading}
+        numberOfLines={maxLineCount}
+        style={[styles.text, isLight && styles.darkText]}>
         {text}
       </AppText>
       {actionText !== undefined && (
@@ -65,7 +71,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderRadius: radii.lg,
+    borderRadius: 18,
     backgroundColor: palette.plate,
   },
   lightPill: {minHeight: 36, backgroundColor: palette.white},

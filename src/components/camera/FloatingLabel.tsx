@@ -46,22 +46,23 @@ function FloatingLabelView({
       {translateY: centerY.get() - plateHeight / 2},
     ],
   }));
+  const isDimmed = isOccluded && !isAimed;
   const summaryKey = isOccluded ? 'camera.occludedPlaceSummary' : 'camera.placeSummary';
 
   return (
     <>
-      <LeaderLine motion={motion} plateHeight={plateHeight} />
-      <Animated.View exiting={EXIT_ANIMATION} style={styles.layer}>
-        {isPersistent && <EdgeArrow motion={motion} />}
-        <Animated.View
-          testID="label"
-          onLayout={({nativeEvent}) => onMeasure(place.id, nativeEvent.layout.width)}
-          style={[styles.plate, plateStyle]}>
+      <LeaderLine motion={motion} plateHeight={plateHeight} isDimmed={isDimmed} />
+      {isPersistent && <EdgeArrow motion={motion} />}
+      <Animated.View
+        testID="label"
+        onLayout={({nativeEvent}) => onMeasure(place.id, nativeEvent.layout.width)}
+        style={[styles.plate, plateStyle]}>
+        <Animated.View exiting={EXIT_ANIMATION}>
           <LabelPlate
             place={place}
             distance={distance}
             isHighlighted={isAimed}
-            isDimmed={isOccluded && !isAimed}
+            isDimmed={isDimmed}
             button={{
               accessibilityLabel: t(summaryKey, {name: place.name, distance}),
               accessibilityHint: t('camera.labelHint'),
@@ -79,6 +80,5 @@ export const FloatingLabel = memo(FloatingLabelView);
 
 const styles = StyleSheet.create({
   // Lies above the leader lines of all labels.
-  layer: {...StyleSheet.absoluteFill, zIndex: 1, pointerEvents: 'box-none'},
-  plate: {position: 'absolute', left: 0, top: 0},
+  plate: {position: 'absolute', left: 0, top: 0, zIndex: 1},
 });

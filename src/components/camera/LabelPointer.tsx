@@ -9,19 +9,23 @@ const LINE_WIDTH = 1.5;
 /** The line is scaled from this height, since a transform needs no layout pass. */
 const LINE_BASE_HEIGHT = 100;
 const DOT_SIZE = 9;
+const DIMMED_OPACITY = 0.45;
 const ARROW_SIZE = 24;
 const ARROW_GAP = 3;
 
 interface LabelPointerProps {
   motion: LabelMotion;
   plateHeight: number;
+  isDimmed?: boolean;
 }
 
 /** Joins a plate to its place while the place is in view. */
 export function LeaderLine({
   motion: {placement, centerY, opacity},
   plateHeight,
+  isDimmed,
 }: LabelPointerProps): ReactElement {
+  const maxOpacity = isDimmed ? DIMMED_OPACITY : 1;
   const lineStyle = useAnimatedStyle(() => {
     const current = placement.get();
     if (!current || current.isPinned) {
@@ -35,7 +39,7 @@ export function LeaderLine({
       Math.abs(offsetY) - (isBesidePlate ? 0 : plateHeight / 2 - DOT_SIZE),
     );
     return {
-      opacity: opacity.get(),
+      opacity: opacity.get() * maxOpacity,
       transform: [
         {translateX: current.anchorX},
         {translateY: current.anchorY - (Math.sign(offsetY) * length) / 2},
@@ -49,7 +53,7 @@ export function LeaderLine({
       return {opacity: 0};
     }
     return {
-      opacity: opacity.get(),
+      opacity: opacity.get() * maxOpacity,
       transform: [{translateX: current.anchorX}, {translateY: current.anchorY}],
     };
   });

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {palette, radii, spacing} from '../../assets/theme/tokens';
+import {palette, radii, SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
 import type {Target} from '../../domain/identification/target';
 import type {VerticalRange} from '../../domain/labels/labelRows';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
@@ -28,10 +28,12 @@ export function getReticleRange(screenHeight: number): VerticalRange {
 
 interface ReticleProps {
   aimedTarget: Target | null;
+  /** Shows until there is a candidate. */
+  missMessage: string | null;
   onPress(): void;
 }
 
-export function Reticle({aimedTarget, onPress}: ReticleProps): ReactElement {
+export function Reticle({aimedTarget, missMessage, onPress}: ReticleProps): ReactElement {
   const {t} = useTranslation();
   const formatDistance = useDistanceFormatter();
   const {height} = useViewport();
@@ -70,6 +72,9 @@ export function Reticle({aimedTarget, onPress}: ReticleProps): ReactElement {
           <CameraPill text={t('camera.tapToIdentify')} />
         )}
       </Touchable>
+      {!hasCandidate && missMessage !== null && (
+        <CameraPill isLight maxLineCount={4} text={missMessage} />
+      )}
     </View>
   );
 }
@@ -82,6 +87,8 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: SCREEN_MARGIN,
     pointerEvents: 'box-none',
   },
   button: {alignItems: 'center', gap: spacing.sm},

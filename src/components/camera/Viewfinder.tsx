@@ -41,7 +41,11 @@ export function Viewfinder({
           onPress={identification.identifyTarget}
         />
       )}
-      <Reticle aimedTarget={aimedTarget} onPress={identification.identifyAimedPlace} />
+      <Reticle
+        aimedTarget={aimedTarget}
+        missMessage={identification.missMessage}
+        onPress={identification.identifyAimedPlace}
+      />
     </Animated.View>
   );
 }

@@ -42,9 +42,9 @@ const styles = StyleSheet.create({
   },
   lock: {
     position: 'absolute',
-    right: 4,
-    bottom: 4,
-    padding: 2.5,
+    right: 6,
+    bottom: 6,
+    padding: 2,
     borderRadius: radii.pill,
     backgroundColor: palette.white,
   },

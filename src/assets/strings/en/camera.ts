@@ -16,9 +16,9 @@ export const camera = {
   weakGps: 'Weak GPS signal — names may be off',
   noHeading: 'No compass reading yet. Nearby lists the places around you.',
   noCandidate: {
-    left: 'No landmark this way. {{name}} is {{distance}} to your left.',
-    right: 'No landmark this way. {{name}} is {{distance}} to your right.',
-    behind: 'No landmark this way. {{name}} is {{distance}} behind you.',
+    left: 'No landmark this way.\n{{name}} is {{distance}} to your left.',
+    right: 'No landmark this way.\n{{name}} is {{distance}} to your right.',
+    behind: 'No landmark this way.\n{{name}} is {{distance}} behind you.',
   },
   calibration: {
     title: 'Wave phone in a figure-eight',
