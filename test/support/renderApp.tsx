@@ -1,4 +1,5 @@
 import {act, render, screen} from '@testing-library/react-native';
+import {Profiler} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {applyPreset} from '../../dev/simulation/applyPreset';
 import {createSimulation} from '../../dev/simulation/createSimulation';
@@ -8,10 +9,12 @@ import {FakeSpeech} from '../fakes/FakeSpeech';
 import {FakeSqlite} from '../fakes/FakeSqlite';
 import {PHONE_METRICS} from './phoneMetrics';
 
-async function launchApp(services) {
+async function launchApp(services, onRender) {
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      <App services={services} />
+      <Profiler id="app" onRender={onRender}>
+        <App services={services} />
+      </Profiler>
     </SafeAreaProvider>,
   );
   await screen.findAllByRole('button');
@@ -19,11 +22,13 @@ async function launchApp(services) {
 
 /**
  * Renders the whole app on simulated devices, against the real server with the seed town.
- * `arrange` receives the simulation before launch; the other options are a `Preset`.
+ * `arrange` receives the simulation before launch, and `onRender` is called on each React commit.
+ * The other options are a `Preset`.
  */
 export async function renderApp({
   apiBaseUrl = process.env.SEED_API_URL,
   arrange = () => {},
+  onRender = () => {},
   ...preset
 } = {}) {
   const simulation = createSimulation(apiBaseUrl, {
@@ -36,7 +41,7 @@ export async function renderApp({
   simulation.services.camera.CameraView = () => null;
   await applyPreset(simulation, preset);
   await arrange(simulation);
-  await launchApp(simulation.services);
+  await launchApp(simulation.services, onRender);
 
   return {
     ...simulation,
@@ -44,7 +49,7 @@ export async function renderApp({
     /** Starts the app again on the same storage. */
     async relaunch() {
       screen.unmount();
-      await launchApp(simulation.services);
+      await launchApp(simulation.services, onRender);
     },
   };
 }
