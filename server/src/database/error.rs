@@ -83,7 +83,7 @@ impl DatabaseError {
         }
     }
 
-    pub(super) fn from_migration(source: MigrateError, options: &PgConnectOptions) -> Self {
+    pub fn from_migration(source: MigrateError, options: &PgConnectOptions) -> Self {
         let role = options.get_username().to_owned();
         let database = get_database_name(options).to_owned();
         let (sqlstate, is_postgis) = match &source {

@@ -2,6 +2,10 @@
 #![allow(clippy::unwrap_used, reason = "a panic is how a test helper fails")]
 
 mod download;
+mod faults;
 mod http;
+mod places;
 mod routing;
+mod sources;
+mod startup;
 mod support;

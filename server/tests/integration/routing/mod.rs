@@ -5,7 +5,7 @@ mod borders;
 mod feature_points;
 mod limits;
 mod maneuvers;
-mod map;
+pub mod map;
 mod reference;
 mod snapping;
 mod squares;

@@ -2,10 +2,12 @@
 
 mod app;
 mod database;
+mod process;
+mod proxy;
 
 use std::{path::PathBuf, time::Duration};
 
-pub use self::{app::*, database::*};
+pub use self::{app::*, database::*, process::*, proxy::*};
 
 /// Reached only by a failing test, so it is generous.
 const WAIT_TIMEOUT: Duration = Duration::from_mins(1);
