@@ -62,6 +62,8 @@ pub struct HttpConfig {
     /// Reverse proxies in front of the server that append to `X-Forwarded-For`.
     pub trusted_proxy_count: usize,
     pub request_timeout: Duration,
+    /// How long a connection may go without a complete request head.
+    pub idle_timeout: Duration,
     pub response_cache_bytes: u64,
     pub graph_cache_bytes: u64,
     pub response_cache_ttl: Duration,
@@ -125,6 +127,7 @@ impl Config {
 
 fn read_http_config(variables: &Variables) -> Result<HttpConfig, ConfigError> {
     let timeout_ms: NonZeroU32 = variables.parse_or("REQUEST_TIMEOUT_MS", "7000")?;
+    let idle_timeout_seconds: NonZeroU32 = variables.parse_or("IDLE_TIMEOUT_SECONDS", "75")?;
     let cache_mb: u32 = variables.parse_or("RESPONSE_CACHE_MB", "128")?;
     let graph_cache_mb: u32 = variables.parse_or("GRAPH_CACHE_MB", "512")?;
     let cache_ttl_seconds: u32 = variables.parse_or("RESPONSE_CACHE_TTL_SECONDS", "60")?;
@@ -134,6 +137,7 @@ fn read_http_config(variables: &Variables) -> Result<HttpConfig, ConfigError> {
         upstream_limit_per_hour: variables.parse_or("UPSTREAM_LIMIT_PER_HOUR", "300")?,
         trusted_proxy_count: variables.parse_or("TRUSTED_PROXY_COUNT", "0")?,
         request_timeout: Duration::from_millis(timeout_ms.get().into()),
+        idle_timeout: Duration::from_secs(idle_timeout_seconds.get().into()),
         response_cache_bytes: u64::from(cache_mb) << 20,
         graph_cache_bytes: u64::from(graph_cache_mb) << 20,
         response_cache_ttl: Duration::from_secs(cache_ttl_seconds.into()),

@@ -23,4 +23,11 @@ pub fn install_subscriber() {
         .with(level_filter)
         .with(output)
         .init();
+    // A panic's message can quote the value that caused it.
+    std::panic::set_hook(Box::new(|panic| {
+        tracing::error!(
+            location = panic.location().map(ToString::to_string),
+            "panic"
+        );
+    }));
 }

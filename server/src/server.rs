@@ -2,7 +2,6 @@
 
 use std::{io, net::SocketAddr, sync::Arc, time::Duration};
 
-use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 use tokio_util::sync::CancellationToken;
 
@@ -55,26 +54,21 @@ impl Server {
     }
 
     /// Serves until `shutdown` is cancelled, then finishes the running requests and jobs.
-    pub async fn run(self, shutdown: CancellationToken) -> Result<(), ServerError> {
-        let listener = self.listener.tap_io(|stream| {
-            if let Err(error) = stream.set_nodelay(true) {
-                tracing::debug!("cannot set TCP_NODELAY: {error}");
-            }
-        });
-        let service =
-            http::build_router(&self.state).into_make_service_with_connect_info::<SocketAddr>();
-        let requests = axum::serve(listener, service)
-            .with_graceful_shutdown(shutdown.clone().cancelled_owned());
+    pub async fn run(self, shutdown: CancellationToken) {
+        let router = http::build_router(&self.state);
+        let idle_timeout = self.state.config.http.idle_timeout;
+        let requests =
+            http::connection::serve_connections(self.listener, router, idle_timeout, &shutdown);
+        let work = futures::future::join(requests, jobs::run_workers(&self.state, &shutdown));
         let drain_timeout = async {
             shutdown.cancelled().await;
             tokio::time::sleep(DRAIN_TIMEOUT).await;
         };
         tokio::select! {
-            (result, ()) = futures::future::join(requests.into_future(), jobs::run_workers(&self.state, &shutdown)) => result?,
+            ((), ()) = work => {}
             () = self.state.rate_limits.evict_idle_clients() => {}
             () = drain_timeout => tracing::warn!("requests or jobs are unfinished after {DRAIN_TIMEOUT:?}"),
         }
-        Ok(())
     }
 }
 
@@ -92,7 +86,8 @@ pub async fn serve_until_signal(config: Config) -> Result<(), ServerError> {
         }
     });
     tracing::info!("listening on http://{}", server.address);
-    server.run(shutdown).await
+    server.run(shutdown).await;
+    Ok(())
 }
 
 #[cfg(unix)]

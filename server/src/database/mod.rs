@@ -6,7 +6,7 @@ use std::time::Duration;
 
 use apalis_postgres::PostgresStorage;
 use sqlx::{
-    AssertSqlSafe, ConnectOptions, Connection, PgConnection, PgPool,
+    AssertSqlSafe, ConnectOptions, Connection, Executor, PgConnection, PgPool,
     migrate::Migrator,
     postgres::{PgConnectOptions, PgPoolOptions},
 };
@@ -37,6 +37,10 @@ pub async fn open_pool(config: &DatabaseConfig) -> Result<PgPool, DatabaseError>
     Ok(PgPoolOptions::new()
         .max_connections(config.pool_size.get())
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        // PostGIS declares high costs, so PostgreSQL would compile queries that take milliseconds.
+        .after_connect(|connection, _| {
+            Box::pin(async { connection.execute("SET jit = off").await.map(drop) })
+        })
         .connect_lazy_with(options.clone()))
 }
 

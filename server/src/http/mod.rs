@@ -1,5 +1,6 @@
 //! The router and what all endpoints share.
 
+pub mod connection;
 pub mod error;
 pub mod extract;
 mod health;

@@ -194,6 +194,7 @@ impl<'a> WikimediaClient<'a> {
                         .get_status()
                         .is_some_and(|status| status.is_redirection()) =>
                 {
+                    tracing::warn!("{error}; redirects are not followed");
                     return Ok(T::default());
                 }
                 response => response?,

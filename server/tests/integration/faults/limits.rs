@@ -1,5 +1,9 @@
 use reqwest::Method;
 use serde_json::json;
+use tokio::{
+    io::{AsyncReadExt, AsyncWriteExt},
+    net::TcpStream,
+};
 
 use super::lock_places;
 use crate::support::{TestApp, TestResponse};
@@ -78,6 +82,18 @@ async fn request_that_takes_too_long_is_refused() {
     app.get("/places/osm:n1/sources")
         .await
         .expect_problem(503, "request_timeout");
+}
+
+#[tokio::test]
+async fn connection_with_an_unfinished_request_head_is_closed() {
+    let app = TestApp::start_with(&[("IDLE_TIMEOUT_SECONDS", "1")]).await;
+    let mut stream = TcpStream::connect(app.api.base_url.trim_start_matches("http://"))
+        .await
+        .unwrap();
+
+    stream.write_all(b"GET /health HTTP/1.1\r\n").await.unwrap();
+
+    assert_eq!(stream.read_to_end(&mut Vec::new()).await.unwrap(), 0);
 }
 
 #[tokio::test]

@@ -62,6 +62,7 @@ async fn serve_extremes() -> Town {
             .unjoined_way(&[(0, y + 1), (0, y + 30)], FOOTWAY)
     };
     let town = draw_map(0.0, 180.0, 10)
+        .way(&[(-400, 5), (400, 5)], FOOTWAY)
         .rectangle((-20, 60), (20, 80), "building=yes")
         .serve()
         .await;
@@ -137,10 +138,14 @@ async fn source_queries_never_fail() {
 async fn route_requests_never_fail() {
     let town = serve_extremes().await;
     let format_end = |(lat, lon)| format!(r#"{{"lat": {lat}, "lon": {lon}}}"#);
-    let ends = (
-        generate_position().prop_map(format_end),
-        generate_position().prop_map(format_end),
-    );
+    let generate_end = || {
+        let on_path = (
+            Just("0".to_owned()),
+            generate_number(&["180", "-180", "179.999"]),
+        );
+        prop_oneof![generate_position(), on_path].prop_map(format_end)
+    };
+    let ends = (generate_end(), generate_end());
     let strategy = prop_oneof![
         8 => ends.prop_map(|(from, to)| format!(r#"{{"from": {from}, "to": {to}}}"#)),
         1 => generate_text(),

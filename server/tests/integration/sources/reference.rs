@@ -16,7 +16,8 @@ use crate::{
 };
 
 fn read_json(directory: &Path, name: &str) -> Value {
-    serde_json::from_slice(&std::fs::read(directory.join(name)).unwrap()).unwrap()
+    let json = std::fs::read_to_string(directory.join(name)).unwrap();
+    serde_json::from_str(json.trim_start_matches('\u{feff}')).unwrap()
 }
 
 async fn start_recorded_nps(upstream: &Path) -> MockNps {

@@ -35,8 +35,7 @@ impl TestApp {
         let shutdown = CancellationToken::new();
         let state = server.state.clone();
         let api = ApiClient::new(format!("http://{}", server.address));
-        let running = server.run(shutdown.clone());
-        let task = tokio::spawn(async { running.await.unwrap() });
+        let task = tokio::spawn(server.run(shutdown.clone()));
         Self {
             state,
             api,
