@@ -17,7 +17,7 @@ use serde::Serialize;
 use super::circle::Circle;
 use crate::{config::HttpConfig, http::error::ApiError, language::Language};
 
-const GZIP_LEVEL: u32 = 4;
+const GZIP_LEVEL: u32 = 6;
 /// An entry's key and bookkeeping, so that empty responses count against the bound too.
 const ENTRY_OVERHEAD_BYTES: usize = 512;
 

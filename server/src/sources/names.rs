@@ -13,6 +13,8 @@ pub enum NameMatch {
     Whole,
     /// The title adds a qualifier, as in "Old Mill (Kent)" or "Old Mill, Kent".
     Qualified,
+    /// The names differ, and only the shared position makes them one place.
+    Positional,
 }
 
 /// Matches whole names only: "Fort Reno" is neither "Fort Reno Park" nor "Fort Reno: Plaque".
@@ -25,6 +27,17 @@ pub fn match_title<'a>(title: &str, names: impl IntoIterator<Item = &'a str>) ->
         words => (words == unqualified).then_some(NameMatch::Qualified),
     };
     names.into_iter().filter_map(compare_name).min()
+}
+
+/// Whether one name adds a single word to the other and both end alike, as "Thomas Jefferson
+/// Memorial" and "Jefferson Memorial" do. A title with a colon names a facility of the place.
+pub fn differs_by_one_word(title: &str, name: &str) -> bool {
+    let get_last_word = |text: &str| list_words(text.rsplit(' ').next().unwrap_or_default());
+    let (title_words, name_words) = (list_words(title), list_words(name));
+    !title.contains(':')
+        && title_words.intersection(&name_words).count() >= 2
+        && title_words.symmetric_difference(&name_words).count() == 1
+        && get_last_word(title) == get_last_word(name)
 }
 
 /// Ignores case, accents, punctuation, word order and common abbreviations.
@@ -78,6 +91,22 @@ mod tests {
             match_title("Old Mill (Kent)", ["Old Mill"]),
             Some(NameMatch::Qualified)
         );
+    }
+
+    #[test]
+    fn one_added_word_is_tolerated_unless_it_names_another_thing() {
+        for (title, expected) in [
+            ("Thomas Jefferson Memorial", true),
+            ("Jefferson Memorial Bookstore", false),
+            ("Restroom: Jefferson Memorial", false),
+            ("Mason Memorial", false),
+        ] {
+            assert_eq!(
+                differs_by_one_word(title, "Jefferson Memorial"),
+                expected,
+                "{title}"
+            );
+        }
     }
 
     #[test]

@@ -3,8 +3,10 @@
 use std::collections::HashMap;
 
 use sqlx::{PgConnection, PgPool};
+use tokio::task::spawn_blocking;
 
 use crate::{
+    jobs::JobError,
     language::ENGLISH,
     places::model::PlaceCategory,
     sources::{
@@ -18,7 +20,7 @@ const LICENSE: &str = "Public domain (no claim to original U.S. Government works
 const LICENSE_URL: &str = "https://www.nps.gov/aboutus/disclaimer.htm";
 
 const PLACE_RADIUS_M: f64 = 300.0;
-const UNNAMED_RADIUS_M: f64 = 30.0;
+const SAME_POSITION_RADIUS_M: f64 = 30.0;
 const PARK_RADIUS_M: f64 = 1000.0;
 /// About 50 m. The service's boundaries and the map's outlines do not coincide.
 const BOUNDARY_TOLERANCE_DEG: f64 = 0.0005;
@@ -33,7 +35,7 @@ struct Candidate {
 }
 
 /// Replaces all of the service's records in one transaction.
-pub async fn match_places(pool: &PgPool) -> Result<(), sqlx::Error> {
+pub async fn match_places(pool: &PgPool) -> Result<(), JobError> {
     let mut transaction = pool.begin().await?;
     // This locks the status row, so a catalogue change waits and then marks the match as due again.
     sqlx::query!(
@@ -41,7 +43,13 @@ pub async fn match_places(pool: &PgPool) -> Result<(), sqlx::Error> {
     )
     .execute(&mut *transaction)
     .await?;
-    let (place_ids, entry_ids) = find_name_matches(&mut transaction).await?;
+    let candidates = fetch_candidates(&mut transaction).await?;
+    let candidate_ids: Vec<String> = candidates
+        .iter()
+        .map(|candidate| candidate.place_id.clone())
+        .collect();
+    let places = store::fetch_places(&mut *transaction, &candidate_ids).await?;
+    let (place_ids, entry_ids) = spawn_blocking(move || rank_matches(candidates, &places)).await?;
     sqlx::query!(
         "DELETE FROM source_records WHERE provider = 'parkAuthority' AND NOT is_operator_supplied"
     )
@@ -55,19 +63,11 @@ pub async fn match_places(pool: &PgPool) -> Result<(), sqlx::Error> {
         )
         .await?;
     }
-    transaction.commit().await
+    Ok(transaction.commit().await?)
 }
 
 /// Returns parallel lists of place ids and entry ids, the better matches first.
-async fn find_name_matches(
-    connection: &mut PgConnection,
-) -> Result<(Vec<String>, Vec<String>), sqlx::Error> {
-    let candidates = fetch_candidates(connection).await?;
-    let ids: Vec<String> = candidates
-        .iter()
-        .map(|candidate| candidate.place_id.clone())
-        .collect();
-    let places = store::fetch_places(connection, &ids).await?;
+fn rank_matches(candidates: Vec<Candidate>, places: &[StoredPlace]) -> (Vec<String>, Vec<String>) {
     let places: HashMap<&str, &StoredPlace> = places
         .iter()
         .map(|place| (place.id.as_str(), place))
@@ -75,32 +75,36 @@ async fn find_name_matches(
     let mut matches: Vec<(NameMatch, Candidate)> = candidates
         .into_iter()
         .filter_map(|candidate| {
-            Some((
-                compare_names(&candidate, places.get(candidate.place_id.as_str())?)?,
-                candidate,
-            ))
+            let place = places.get(candidate.place_id.as_str())?;
+            Some((compare_names(&candidate, place)?, candidate))
         })
         .collect();
     // A place's own page tells more than the overview of a park with the same name.
     matches.sort_by_key(|(name_match, candidate)| (*name_match, candidate.is_park));
-    Ok(matches
+    matches
         .into_iter()
         .map(|(_, candidate)| (candidate.place_id, candidate.entry_id))
-        .unzip())
+        .unzip()
 }
 
 fn compare_names(candidate: &Candidate, place: &StoredPlace) -> Option<NameMatch> {
-    if place.is_unnamed() {
-        let is_at_park_center = candidate.is_park && candidate.distance_m <= UNNAMED_RADIUS_M;
-        return is_at_park_center.then_some(NameMatch::Qualified);
-    }
     // A park's short name is often a person's, and so also that of a statue in it.
     let is_whole_site = matches!(place.category, PlaceCategory::Park | PlaceCategory::Fort);
     let short_title = candidate.short_title.as_ref().filter(|_| is_whole_site);
     let titles = [&candidate.title].into_iter().chain(short_title);
-    titles
+    let name_match = titles
         .filter_map(|title| names::match_title(title, place.list_names()))
-        .min()
+        .min();
+    name_match.or_else(|| is_positional_match(candidate, place).then_some(NameMatch::Positional))
+}
+
+fn is_positional_match(candidate: &Candidate, place: &StoredPlace) -> bool {
+    candidate.distance_m <= SAME_POSITION_RADIUS_M
+        && if place.is_unnamed() {
+            candidate.is_park
+        } else {
+            names::differs_by_one_word(&candidate.title, &place.name)
+        }
 }
 
 /// Pairs each entry with the places near it, the nearest first. A large park's point can be far

@@ -67,7 +67,7 @@ impl Job for NpsJob {
                 let polygons = client.fetch_boundary(&park_code).await?;
                 Ok(catalog::store_boundary(&state.pool, &park_code, &polygons).await?)
             }
-            Self::MatchPlaces => Ok(matching::match_places(&state.pool).await?),
+            Self::MatchPlaces => matching::match_places(&state.pool).await,
         }
     }
 }

@@ -81,7 +81,11 @@ async fn washington_gets_the_recorded_park_stories() {
         ("Lincoln Memorial", "https://www.nps.gov/linc/"),
         ("World War II Memorial", "https://www.nps.gov/wwii/"),
         ("Rock Creek Park", "https://www.nps.gov/rocr/"),
-        ("First Division Monument", "https://www.nps.gov/places/"),
+        ("Jefferson Memorial", "https://www.nps.gov/thje/"),
+        (
+            "First Infantry Division Monument",
+            "https://www.nps.gov/places/",
+        ),
         // A statue inside President's Park.
         (
             "Major General von Steuben",
