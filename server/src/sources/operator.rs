@@ -49,7 +49,7 @@ pub async fn import_records(pool: &PgPool, path: &Path) -> Result<usize, RecordI
     let mut numbers_by_key = HashMap::new();
     for (number, record) in (1..).zip(records) {
         let reject = |reason| RecordImportError::InvalidRecord { number, reason };
-        let record = normalize_record(record).map_err(reject)?;
+        let record = normalize_record(&record).map_err(reject)?;
         let key = (
             record.place_id.clone(),
             record.provider,
@@ -71,7 +71,7 @@ pub async fn import_records(pool: &PgPool, path: &Path) -> Result<usize, RecordI
     Ok(numbers_by_key.len())
 }
 
-fn normalize_record(record: NewRecord) -> Result<NewRecord, String> {
+fn normalize_record(record: &NewRecord) -> Result<NewRecord, String> {
     Ok(NewRecord {
         place_id: normalize_text("placeId", &record.place_id)?,
         title: normalize_text("title", &record.title)?,
@@ -84,7 +84,7 @@ fn normalize_record(record: NewRecord) -> Result<NewRecord, String> {
             .parse::<Language>()
             .map_err(|error| error.to_string())?
             .code,
-        ..record
+        provider: record.provider,
     })
 }
 
