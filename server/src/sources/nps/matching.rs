@@ -31,7 +31,8 @@ struct Candidate {
     is_park: bool,
     title: String,
     short_title: Option<String>,
-    distance_m: f64,
+    /// The entry's point is on or next to the place's footprint.
+    is_at_same_position: bool,
 }
 
 /// Replaces all of the service's records in one transaction.
@@ -99,7 +100,7 @@ fn compare_names(candidate: &Candidate, place: &StoredPlace) -> Option<NameMatch
 }
 
 fn is_positional_match(candidate: &Candidate, place: &StoredPlace) -> bool {
-    candidate.distance_m <= SAME_POSITION_RADIUS_M
+    candidate.is_at_same_position
         && if place.is_unnamed() {
             candidate.is_park
         } else {
@@ -113,18 +114,20 @@ async fn fetch_candidates(connection: &mut PgConnection) -> Result<Vec<Candidate
     sqlx::query_as!(
         Candidate,
         r#"SELECT place.id AS "place_id!", entry.id AS entry_id, is_park, title, short_title,
-                  location <-> ST_Point(lon, lat)::geography AS "distance_m!"
+                  ST_DWithin(geometry, location, $3, false) AS "is_at_same_position!"
            FROM nps_entries AS entry
            LEFT JOIN nps_boundaries ON is_park AND park_code = park_codes[1]
            CROSS JOIN LATERAL (
-               SELECT id, lat, lon FROM places
+               SELECT id FROM places
                WHERE ST_DWithin(geometry, location, CASE WHEN is_park THEN $1::float8 ELSE $2::float8 END, false)
                UNION
-               SELECT id, lat, lon FROM places WHERE category = 'park' AND geometry && boundary::geography
-           ) AS place
-           ORDER BY "distance_m!", entry.id"#,
+               SELECT id FROM places WHERE category = 'park' AND geometry && boundary::geography
+           ) AS nearby
+           JOIN places AS place ON place.id = nearby.id
+           ORDER BY location <-> ST_Point(lon, lat)::geography, entry.id"#,
         PARK_RADIUS_M,
         PLACE_RADIUS_M,
+        SAME_POSITION_RADIUS_M,
     )
     .fetch_all(connection)
     .await

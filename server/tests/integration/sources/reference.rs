@@ -82,10 +82,7 @@ async fn washington_gets_the_recorded_park_stories() {
         ("World War II Memorial", "https://www.nps.gov/wwii/"),
         ("Rock Creek Park", "https://www.nps.gov/rocr/"),
         ("Jefferson Memorial", "https://www.nps.gov/thje/"),
-        (
-            "First Infantry Division Monument",
-            "https://www.nps.gov/places/",
-        ),
+        ("Zero Milestone", "https://www.nps.gov/places/"),
         // A statue inside President's Park.
         (
             "Major General von Steuben",
