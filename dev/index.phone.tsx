@@ -4,8 +4,10 @@ import {registerApp} from '../src/registerApp';
 import {createDeviceServices} from '../src/services/createDeviceServices';
 import {FakeBilling} from '../test/fakes/FakeBilling';
 import {DEFAULT_API_URL} from './server/address';
+import {resumeBilling} from './simulation/resumeBilling';
 
-registerApp({
-  ...createDeviceServices(Config.API_BASE_URL || DEFAULT_API_URL),
-  billing: new FakeBilling(),
-});
+const services = createDeviceServices(Config.API_BASE_URL || DEFAULT_API_URL);
+const billing = new FakeBilling();
+
+resumeBilling(billing, services.keyValueStore);
+registerApp({...services, billing});

@@ -7,10 +7,16 @@ import {VIEWPOINTS} from './seed/viewpoints';
 import {DEFAULT_API_URL} from './server/address';
 import {createSimulation} from './simulation/createSimulation';
 import {moveDevice, turnDevice} from './simulation/movement';
+import {resumeBilling} from './simulation/resumeBilling';
 
 const apiBaseUrl = Config.API_BASE_URL || DEFAULT_API_URL;
 const {keyValueStore, loadFonts, speech, sqlite} = createDeviceServices(apiBaseUrl);
-const {device, services} = createSimulation(apiBaseUrl, {keyValueStore, loadFonts, speech, sqlite});
+const {billing, device, services} = createSimulation(apiBaseUrl, {
+  keyValueStore,
+  loadFonts,
+  speech,
+  sqlite,
+});
 
 DevSettings.addMenuItem('Turn left', () => turnDevice(device, -30, 0));
 DevSettings.addMenuItem('Turn right', () => turnDevice(device, 30, 0));
@@ -19,4 +25,5 @@ for (const [name, viewpoint] of Object.entries(VIEWPOINTS)) {
   DevSettings.addMenuItem(`Go to ${name}`, () => device.updateState(viewpoint));
 }
 
+resumeBilling(billing, keyValueStore);
 registerApp(services);

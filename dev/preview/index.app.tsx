@@ -7,11 +7,11 @@ import {loadAsync} from 'expo-font';
 import * as sqlite from 'expo-sqlite';
 import {App} from '../../src/App';
 import {FONT_ASSETS} from '../../src/assets/fonts';
-import {persistedEntitlement} from '../../src/services/storage/persistedEntitlement';
 import {persistedSettings} from '../../src/services/storage/persistedSettings';
 import {DEFAULT_API_URL} from '../server/address';
 import {applyPreset, FRESH_INSTALL} from '../simulation/applyPreset';
 import {createSimulation, type Simulation} from '../simulation/createSimulation';
+import {resumeBilling} from '../simulation/resumeBilling';
 import {createBrowserSpeech} from './browserSpeech';
 import {PhoneScreen} from './PhoneScreen';
 import {SIMULATION_READY_EVENT} from './previewWindow';
@@ -22,13 +22,10 @@ setWasmUrl(Asset.fromModule(require('@lottiefiles/dotlottie-web/dist/dotlottie-p
 /** A reload keeps the app's storage, so the stand-ins take the state that matches it. */
 async function resumeSimulation(simulation: Simulation): Promise<void> {
   const settings = await persistedSettings.read(AsyncStorage);
-  const entitlement = await persistedEntitlement.read(AsyncStorage);
   if (!settings?.onboarded) {
     await applyPreset(simulation, FRESH_INSTALL);
   }
-  if (entitlement?.explorer) {
-    simulation.billing.completePurchase();
-  }
+  await resumeBilling(simulation.billing, AsyncStorage);
 }
 
 async function startPreview(): Promise<void> {
