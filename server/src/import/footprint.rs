@@ -4,17 +4,17 @@ use std::cmp::Reverse;
 
 use geo::algorithm::buffer::{BufferStyle, LineCap, LineJoin};
 use geo::{
-    Area, BooleanOps, BoundingRect, Buffer, Centroid, Contains, Coord, Geometry, InteriorPoint,
-    MapCoords, MultiLineString, MultiPolygon, Polygon, Simplify, Validation, unary_union,
+    Area, BooleanOps, Buffer, Centroid, Contains, Coord, Euclidean, Geometry, InteriorPoint,
+    Length, MapCoords, MultiLineString, MultiPolygon, Polygon, Simplify, Validation, unary_union,
 };
 
 use crate::osm::{Shape, normalize_longitude, unwrap_longitude};
 use crate::projection::Projection;
 
 pub const SIMPLIFICATION_TOLERANCE_M: f64 = 1.0;
-/// The tolerance for a statue's plinth is less than a metre, and for a national park more.
-const SMALL_SHAPE_TOLERANCE_RATIO: f64 = 1.0 / 25.0;
-const LARGE_SHAPE_TOLERANCE_RATIO: f64 = 1.0 / 2000.0;
+/// The tolerance for a wall or a plinth is less than a metre, and for a national park more.
+const THIN_SHAPE_TOLERANCE_RATIO: f64 = 1.0 / 6.0;
+const LARGE_SHAPE_TOLERANCE_RATIO: f64 = 1.0 / 500.0;
 const MIN_POLYGON_AREA_M2: f64 = 0.1;
 
 pub struct Footprint {
@@ -103,16 +103,11 @@ fn simplify_polygons(polygons: &MultiPolygon) -> Vec<Polygon> {
 }
 
 fn choose_tolerance_m(polygon: &Polygon) -> f64 {
-    let size_m = polygon
-        .bounding_rect()
-        .map_or(0.0, |rect| rect.width().min(rect.height()));
-    let is_strip = polygon.unsigned_area() < size_m * size_m / 10.0;
-    let tolerance_m = (size_m * SMALL_SHAPE_TOLERANCE_RATIO).min(SIMPLIFICATION_TOLERANCE_M);
-    if is_strip {
-        tolerance_m
-    } else {
-        tolerance_m.max(size_m * LARGE_SHAPE_TOLERANCE_RATIO)
-    }
+    let perimeter_m = Euclidean.length(polygon.exterior());
+    let thickness_m = 2.0 * polygon.unsigned_area() / perimeter_m.max(f64::EPSILON);
+    (thickness_m * THIN_SHAPE_TOLERANCE_RATIO)
+        .min(SIMPLIFICATION_TOLERANCE_M)
+        .max(thickness_m * LARGE_SHAPE_TOLERANCE_RATIO)
 }
 
 /// Resolves self-intersections by the even-odd rule.

@@ -19,7 +19,7 @@ use crate::projection::Projection;
 /// A statue nearer to the outline than this stands on the facade.
 const MIN_INDOOR_DEPTH_M: f64 = 5.0;
 /// A node in a larger building is one of its tenants.
-const MAX_ADOPTED_AREA_M2: f64 = 5000.0;
+const MAX_ADOPTED_AREA_M2: f64 = 10_000.0;
 /// An unnamed structure is a landmark from this height, if it is also slender.
 const MIN_SPIRE_HEIGHT_M: f64 = 80.0;
 const MIN_SPIRE_SLENDERNESS: f64 = 7.0;

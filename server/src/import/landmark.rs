@@ -11,7 +11,7 @@ use crate::places::model::{PlaceCategory, PlaceKind};
 /// From this size, a memorial or a site without a building is grounds that one walks in.
 const MIN_GROUNDS_AREA_M2: f64 = 2500.0;
 /// The share of its elevation by which a peak is taken to rise above its surroundings.
-const PEAK_RELIEF_RATIO: f64 = 1.0 / 3.0;
+const PEAK_RELIEF_RATIO: f64 = 0.25;
 const MAX_TRANSLATION_SCORE: usize = 30;
 
 #[derive(Debug, Clone)]
@@ -91,6 +91,9 @@ impl Landmark {
     }
 
     pub(super) fn estimate_height_m(&self) -> Option<f64> {
+        if self.kind == PlaceKind::Area && self.feature_type.is_generic() {
+            return None;
+        }
         if self.feature_type == types::PEAK
             && let Some(elevation_m) = self.tags.get_elevation_m()
         {

@@ -63,16 +63,19 @@ fn rank_landmark(landmark: &Landmark) -> impl Ord + use<> {
         Shape::Line(_) => 1,
         Shape::Point(_) => 2,
     };
-    let is_grounds = landmark.feature_type.form == Form::Ground
-        || (landmark.feature_type.category == PlaceCategory::Building
-            && !landmark.tags.has("building"));
     (
         shape_rank,
-        is_grounds,
+        is_grounds(landmark),
         Reverse(landmark.area_m2.to_bits()),
         !landmark.tags.has("wikidata"),
         landmark.id,
     )
+}
+
+fn is_grounds(landmark: &Landmark) -> bool {
+    let is_precinct =
+        landmark.feature_type.category == PlaceCategory::Building && !landmark.tags.has("building");
+    landmark.feature_type.form == Form::Ground || is_precinct
 }
 
 /// Joins the ways of a bridge, wall or pier, which mappers split wherever a tag changes.
@@ -190,10 +193,26 @@ fn is_namesake(original: &Landmark, candidate: &Landmark) -> bool {
 }
 
 fn absorb_duplicate(original: &mut Landmark, duplicate: Landmark) {
-    if original.feature_type.is_generic()
-        && duplicate.feature_type.form == Form::Solid
-        && !duplicate.feature_type.is_generic()
+    // Two outlines of one kind are parts, such as the halves of a park that a street divides.
+    if matches!(
+        (&original.shape, &duplicate.shape),
+        (Shape::Area(_), Shape::Area(_))
+    ) && is_grounds(original) == is_grounds(&duplicate)
+        && let Some(union) =
+            footprint::unite_shapes(&[original.shape.clone(), duplicate.shape], 0.0)
     {
+        original.set_shape(Shape::Area(union));
+    }
+    // A monument's node in a park of the same name says that the park is the monument.
+    let is_monument_grounds = original.feature_type.category == PlaceCategory::Park
+        && matches!(
+            duplicate.feature_type.category,
+            PlaceCategory::Monument | PlaceCategory::Fort
+        );
+    let is_more_specific = original.feature_type.is_generic()
+        && duplicate.feature_type.form == Form::Solid
+        && !duplicate.feature_type.is_generic();
+    if is_monument_grounds || is_more_specific {
         original.feature_type = duplicate.feature_type;
     }
     let new_tags = duplicate

@@ -4,6 +4,7 @@
 mod download;
 mod faults;
 mod http;
+mod import;
 mod places;
 mod routing;
 mod sources;
