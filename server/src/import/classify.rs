@@ -223,7 +223,8 @@ fn is_excluded(tags: &Tags) -> bool {
     let is_office_wing = tags.has("building:part") && tags.has("office");
     let is_radio_mast = tags.has_value("tower:type", &["communication"])
         && !is_notable(tags)
-        && !tags.has("tourism");
+        && !tags.has("tourism")
+        && !tags.has("building");
     is_entrance
         || is_office_wing
         || is_radio_mast

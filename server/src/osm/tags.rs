@@ -1,6 +1,7 @@
 //! The tags of one element.
 
-const SEPARATOR: char = '\0';
+/// OpenStreetMap allows 255 characters.
+const MAX_FIELD_BYTES: usize = 10_000;
 
 /// Keys, and namespaces of keys, that are frequent and that nothing reads.
 const IGNORED_NAMESPACES: [&str; 10] = [
@@ -16,7 +17,8 @@ const IGNORED_NAMESPACES: [&str; 10] = [
     "tiger",
 ];
 
-/// Key-value pairs in a single allocation, because an extract holds millions of them.
+/// Key-value pairs in a single allocation, because an extract holds millions of them. Each
+/// key and value follows a character whose code is its length in bytes.
 ///
 /// Keys and values are trimmed, non-empty and free of NUL, which PostgreSQL rejects in text.
 #[derive(Debug, Clone, Default, PartialEq, Eq)]
@@ -44,8 +46,8 @@ impl Tags {
     }
 
     pub fn iter(&self) -> impl Iterator<Item = (&str, &str)> {
-        let mut fields = self.0.split_terminator(SEPARATOR);
-        std::iter::from_fn(move || Some((fields.next()?, fields.next()?)))
+        let mut text = &*self.0;
+        std::iter::from_fn(move || Some((take_field(&mut text)?, take_field(&mut text)?)))
     }
 }
 
@@ -53,20 +55,38 @@ impl<K: AsRef<str>, V: AsRef<str>> FromIterator<(K, V)> for Tags {
     fn from_iter<I: IntoIterator<Item = (K, V)>>(pairs: I) -> Self {
         let mut text = String::new();
         for (key, value) in pairs {
-            let fields = [key.as_ref().trim(), value.as_ref().trim()];
-            let is_valid = |field: &&str| !field.is_empty() && !field.contains(SEPARATOR);
-            if !is_ignored(fields[0]) && fields.iter().all(is_valid) {
-                for field in fields {
-                    text.push_str(field);
-                    text.push(SEPARATOR);
-                }
+            let (key, value) = (key.as_ref().trim(), value.as_ref().trim());
+            if !is_ignored(key)
+                && let (Some(key_length), Some(value_length)) =
+                    (encode_length(key), encode_length(value))
+            {
+                text.push(key_length);
+                text.push_str(key);
+                text.push(value_length);
+                text.push_str(value);
             }
         }
         Self(text.into_boxed_str())
     }
 }
 
+/// Returns `None` for a field that is not to be stored.
+fn encode_length(field: &str) -> Option<char> {
+    let is_valid = (1..=MAX_FIELD_BYTES).contains(&field.len()) && !field.as_bytes().contains(&0);
+    char::from_u32(u32::try_from(field.len()).ok()?).filter(|_| is_valid)
+}
+
+fn take_field<'a>(text: &mut &'a str) -> Option<&'a str> {
+    let mut characters = text.chars();
+    let length = characters.next()? as usize;
+    let (field, rest) = characters.as_str().split_at_checked(length)?;
+    *text = rest;
+    Some(field)
+}
+
 fn is_ignored(key: &str) -> bool {
-    let namespace = key.split_once(':').map_or(key, |(namespace, _)| namespace);
-    IGNORED_NAMESPACES.contains(&namespace)
+    IGNORED_NAMESPACES.iter().any(|namespace| {
+        key.strip_prefix(namespace)
+            .is_some_and(|rest| rest.is_empty() || rest.starts_with(':'))
+    })
 }
