@@ -84,8 +84,11 @@ pub async fn register_extract(
         bounds: file.bounds,
         overlapping_extract_ids: neighbors
             .iter()
+            // Comparing one tile with all the rows of a country would cost more than fetching it.
+            .filter(|extract| {
+                extract.id != extract_id && (extract.is_on_demand || !file.is_on_demand)
+            })
             .map(|extract| extract.id)
-            .filter(|&id| id != extract_id)
             .collect(),
     })
 }

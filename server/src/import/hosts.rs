@@ -40,7 +40,7 @@ pub fn resolve_hosted_nodes(landmarks: &mut Vec<Landmark>, buildings: &[Building
         })
         .collect();
     let mut indoor_ids = FxHashSet::default();
-    for (building, mut indexes) in find_hosted_nodes(landmarks, buildings) {
+    for (building, indexes) in find_hosted_nodes(landmarks, buildings) {
         let outline = project_outline(building);
         indoor_ids.extend(
             indexes
@@ -49,8 +49,11 @@ pub fn resolve_hosted_nodes(landmarks: &mut Vec<Landmark>, buildings: &[Building
                 .filter(|landmark| is_indoors(landmark, building, &outline))
                 .map(|landmark| landmark.id),
         );
-        indexes.retain(|&index| can_adopt_outline(&landmarks[index]));
-        if let [index] = indexes[..]
+        let most_notable_index = indexes
+            .into_iter()
+            .filter(|&index| can_adopt_outline(&landmarks[index]))
+            .max_by_key(|&index| (landmarks[index].compute_notability(), landmarks[index].id));
+        if let Some(index) = most_notable_index
             && !landmark_outline_ids.contains(&building.id)
             && outline.unsigned_area() <= MAX_ADOPTED_AREA_M2
         {
@@ -72,7 +75,7 @@ pub fn apply_building_parts(landmarks: &mut Vec<Landmark>, parts: &[Building]) {
     let index = index_landmarks(landmarks, |landmark| {
         landmark.kind == PlaceKind::Point && !landmark.is_node()
     });
-    let mut heights_m: FxHashMap<usize, f64> = FxHashMap::default();
+    let mut tallest_by_owner: FxHashMap<usize, f64> = FxHashMap::default();
     let mut spires: Vec<&Building> = Vec::new();
     for part in parts {
         let (Some(point), Some(height_m)) = (part.outline.interior_point(), part.height_m) else {
@@ -87,11 +90,11 @@ pub fn apply_building_parts(landmarks: &mut Vec<Landmark>, parts: &[Building]) {
             spires.push(part);
         }
         for owner in owners {
-            let tallest_m = heights_m.entry(owner).or_default();
+            let tallest_m = tallest_by_owner.entry(owner).or_default();
             *tallest_m = tallest_m.max(height_m);
         }
     }
-    for (owner, height_m) in heights_m {
+    for (owner, height_m) in tallest_by_owner {
         landmarks[owner].height_m.get_or_insert(height_m);
     }
     for spire in spires {

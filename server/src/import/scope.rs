@@ -37,15 +37,15 @@ impl StoredRow {
     }
 }
 
-/// What an import does to the stored rows of one table.
+/// The ids of a table's stored rows, by what an import does to them.
 #[derive(Debug, Default)]
 pub struct TableChanges {
     /// Objects that no longer exist.
-    pub removed_ids: Vec<String>,
+    pub removed: Vec<String>,
     /// Rows that a new row with the same id replaces.
-    pub replaced_ids: Vec<String>,
+    pub replaced: Vec<String>,
     /// Whole copies that stay, because the new copy is clipped.
-    pub retained_ids: FxHashSet<String>,
+    pub retained: FxHashSet<String>,
 }
 
 /// The extract that one import writes, and its relation to the stored extracts.
@@ -94,14 +94,15 @@ impl ImportScope {
         keys: &[RowKey],
     ) -> Result<FxHashSet<String>, sqlx::Error> {
         let changes = self.plan_changes(connection, table, keys).await?;
-        let ids = [changes.removed_ids, changes.replaced_ids].concat();
+        let ids = [changes.removed, changes.replaced].concat();
         sqlx::query(AssertSqlSafe(format!(
             "DELETE FROM {table} WHERE id = ANY($1)"
         )))
         .bind(ids)
+        .persistent(false)
         .execute(connection)
         .await?;
-        Ok(changes.retained_ids)
+        Ok(changes.retained)
     }
 
     pub(super) async fn plan_changes(
@@ -120,6 +121,8 @@ impl ImportScope {
         .bind(&self.overlapping_extract_ids)
         .bind(self.bounds.south)
         .bind(self.bounds.north)
+        // A cached generic plan would search the array of ids linearly for each row.
+        .persistent(false)
         .fetch_all(connection)
         .await?;
         Ok(self.compare_rows(stored_rows, keys))
@@ -151,11 +154,11 @@ impl ImportScope {
             let is_own_row = row.extract_id == self.extract_id;
             match keys_by_id.get(row.id.as_str()) {
                 Some(key) if key.is_clipped && !row.is_clipped => {
-                    changes.retained_ids.insert(row.id);
+                    changes.retained.insert(row.id);
                 }
-                Some(_) => changes.replaced_ids.push(row.id),
+                Some(_) => changes.replaced.push(row.id),
                 None if is_own_row || is_file_complete_at(row.to_coord()) => {
-                    changes.removed_ids.push(row.id);
+                    changes.removed.push(row.id);
                 }
                 None => {}
             }

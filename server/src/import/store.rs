@@ -67,14 +67,11 @@ pub async fn store_places(
         .map(|landmark| scope.build_key(landmark.id, landmark.is_clipped))
         .collect();
     let changes = scope.plan_changes(connection, "places", &keys).await?;
-    sqlx::query!(
-        "DELETE FROM places WHERE id = ANY($1)",
-        &changes.removed_ids
-    )
-    .execute(&mut *connection)
-    .await?;
+    sqlx::query!("DELETE FROM places WHERE id = ANY($1)", &changes.removed)
+        .execute(&mut *connection)
+        .await?;
     let rows: Vec<&Landmark> = std::iter::zip(&keys, landmarks)
-        .filter(|(key, _)| !changes.retained_ids.contains(&key.id))
+        .filter(|(key, _)| !changes.retained.contains(&key.id))
         .map(|(_, landmark)| landmark)
         .collect();
     for batch in rows.chunks(PLACES_PER_STATEMENT) {
@@ -91,9 +88,9 @@ pub async fn store_places(
         .await?;
     }
     Ok(PlaceCounts {
-        added: rows.len() - changes.replaced_ids.len(),
-        updated: changes.replaced_ids.len(),
-        removed: changes.removed_ids.len(),
+        added: rows.len() - changes.replaced.len(),
+        updated: changes.replaced.len(),
+        removed: changes.removed.len(),
     })
 }
 
