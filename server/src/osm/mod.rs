@@ -4,6 +4,7 @@ mod file;
 mod height;
 mod model;
 mod pbf;
+mod rings;
 mod shape;
 mod tags;
 mod xml;

@@ -3,10 +3,11 @@
 use std::process::Stdio;
 
 use sqlx::{AssertSqlSafe, Connection, PgConnection};
-use tokio::process::{Child, Command};
+use tempfile::TempDir;
+use tokio::process::Child;
 
 use super::extract::*;
-use crate::support::{TestApp, build_variables, wait_until};
+use crate::support::{TestApp, build_command, build_variables, wait_until};
 
 /// In the order in which an import writes them.
 const TABLES: [&str; 6] = [
@@ -43,7 +44,7 @@ async fn list_ids(app: &TestApp) -> Vec<String> {
 struct BlockedImport {
     process: Child,
     lock_holder: PgConnection,
-    _file: tempfile::NamedTempFile,
+    _directory: TempDir,
 }
 
 impl BlockedImport {
@@ -53,14 +54,11 @@ impl BlockedImport {
             .execute(&mut lock_holder)
             .await
             .unwrap();
-        let file = tempfile::NamedTempFile::new().unwrap();
-        std::fs::write(&file, extract.to_xml()).unwrap();
-        let process = Command::new(env!("CARGO_BIN_EXE_yonder-server"))
-            .arg("import")
-            .arg(file.path())
-            .envs(build_variables(&app.database, &[]))
+        let directory = TempDir::new().unwrap();
+        std::fs::write(directory.path().join("map.osm"), extract.to_xml()).unwrap();
+        let process = build_command(&directory, build_variables(&app.database, &[]))
+            .args(["import", "map.osm"])
             .stdout(Stdio::piped())
-            .kill_on_drop(true)
             .spawn()
             .unwrap();
         wait_until("the import waits for the lock", async || {
@@ -78,7 +76,7 @@ impl BlockedImport {
         Self {
             process,
             lock_holder,
-            _file: file,
+            _directory: directory,
         }
     }
 

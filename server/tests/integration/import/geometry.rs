@@ -89,6 +89,18 @@ async fn a_fragment_of_a_multipolygon_is_left_out() {
 }
 
 #[tokio::test]
+async fn a_hole_without_its_outer_ring_is_left_out() {
+    let app = Extract::new()
+        .monument(5, (0, 0))
+        .square(1, (0, 0), 100, "")
+        .relation(9, &[(1, "inner"), (2, "outer")], PARK_RELATION)
+        .serve()
+        .await;
+
+    assert_eq!(list_names(&app).await, ["M5"]);
+}
+
+#[tokio::test]
 async fn a_self_intersecting_outline_is_repaired() {
     let app = Extract::new()
         .way(1, &[(0, 0), (100, 100), (100, 0), (0, 100), (0, 0)], MUSEUM)
