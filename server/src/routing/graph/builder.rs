@@ -14,6 +14,8 @@ use crate::routing::feature::{WalkFeature, Walkway, WayNode, WayProfile};
 use crate::routing::plane::measure_length;
 use crate::routing::tile::Tile;
 
+/// About 500 m.
+const SORT_STRIP_HEIGHT_E7: i32 = 50_000;
 const ANTIMERIDIAN_LON_E7: u32 = 1_800_000_000;
 
 pub struct GraphBuilder<'a> {
@@ -42,6 +44,11 @@ pub fn build_graph<'a>(tile: Tile, features: impl IntoIterator<Item = &'a WalkFe
             }
         }
     }
+    // Vertices are numbered in this order, which keeps a search within few cache lines.
+    ways.sort_by_cached_key(|way| {
+        let position = way.nodes.first()?.position;
+        Some((position.lat_e7 / SORT_STRIP_HEIGHT_E7, position.lon_e7))
+    });
     let barriers = RTree::bulk_load(barriers);
     let mut builder = GraphBuilder {
         projection,
