@@ -38,21 +38,22 @@ pub fn classify_way(tags: &Tags) -> Option<WayProfile> {
 
 /// Returns how a closed way or multipolygon is crossed, or `None` if it is no walkable area.
 pub fn classify_area(tags: &Tags) -> Option<WayProfile> {
-    if is_obstacle(tags) || tags.has_value("area", &["no"]) {
-        return None;
-    }
-    let is_tagged_as_area = tags.has("area") || tags.has_value("type", &["multipolygon"]);
     let is_pedestrian = tags.has_value("highway", &["pedestrian", "footway", "path"]);
-    if (is_pedestrian && is_tagged_as_area) || is_pier(tags) {
-        build_profile(tags, WayKind::PedestrianArea, FOOTWAY_COST_PERCENT)
+    let is_tagged_as_area = || tags.has("area") || tags.has_value("type", &["multipolygon"]);
+    let (kind, cost_percent) = if (is_pedestrian && is_tagged_as_area()) || is_pier(tags) {
+        (WayKind::PedestrianArea, FOOTWAY_COST_PERCENT)
     } else if tags.has_value("place", &["square"])
         && !tags.has_value("leisure", &["park"])
         && (is_pedestrian || !tags.has("highway"))
     {
-        build_profile(tags, WayKind::Square, SQUARE_COST_PERCENT)
+        (WayKind::Square, SQUARE_COST_PERCENT)
     } else {
-        None
+        return None;
+    };
+    if is_obstacle(tags) || tags.has_value("area", &["no"]) {
+        return None;
     }
+    build_profile(tags, kind, cost_percent)
 }
 
 /// Whether a node stops pedestrians. A gate lets them pass unless its tags say otherwise.

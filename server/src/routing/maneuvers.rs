@@ -7,6 +7,7 @@ use super::graph::{Graph, NameId};
 use super::model::{Maneuver, ManeuverType};
 use super::plane::{interpolate_along, measure_distance, measure_length, measure_turn};
 use super::search::{Leg, Path};
+use super::sidewalk::find_parallel_street;
 
 /// Directions are measured over this distance, which evens out kerbs and mapping noise.
 const HEADING_DISTANCE_M: f64 = 12.0;
@@ -23,11 +24,14 @@ const MAX_REGULAR_DEG: f64 = 130.0;
 const MAX_SHARP_DEG: f64 = 165.0;
 /// A street that keeps its name and has no straighter branch may bend this much unannounced.
 const MAX_BEND_DEG: f64 = 65.0;
+const MAX_U_TURN_WIDTH_M: f64 = 4.0;
+
+const SLIGHT_TURNS: [ManeuverType; 2] = [ManeuverType::SlightLeft, ManeuverType::SlightRight];
+const REGULAR_TURNS: [ManeuverType; 2] = [ManeuverType::Left, ManeuverType::Right];
+const SHARP_TURNS: [ManeuverType; 2] = [ManeuverType::SharpLeft, ManeuverType::SharpRight];
 
 /// A street's name is looked up this far after the turn, beyond a crossing.
 const NAME_LOOKAHEAD_M: f64 = 25.0;
-const MAX_SIDEWALK_OFFSET_M: f64 = 25.0;
-const MAX_SIDEWALK_SKEW_DEG: f64 = 25.0;
 
 /// Changes of direction in quick succession, from the start of one leg to that of another.
 struct Turn {
@@ -186,23 +190,31 @@ impl<'a> Describer<'a> {
 
     /// Returns `None` for a bend, and for changes of direction that cancel out.
     fn classify(&self, turn: &Turn) -> Option<ManeuverType> {
-        let legs = &self.path.legs;
-        let turn_deg = measure_turn(
-            self.get_incoming(&legs[turn.first_leg]),
-            self.get_outgoing(&legs[turn.last_leg]),
+        let (first, last) = (
+            &self.path.legs[turn.first_leg],
+            &self.path.legs[turn.last_leg],
         );
+        let incoming = self.get_incoming(first);
+        let turn_deg = measure_turn(incoming, self.get_outgoing(last));
+        // How far the turn moves the pedestrian to the right of the line of approach.
+        let shift = self.path.points[last.point_index] - self.path.points[first.point_index];
+        let sidestep_m = measure_distance(Coord::zero(), shift)
+            * measure_turn(incoming, shift).to_radians().sin();
         let is_single_fork = turn.choice == Choice::Fork && turn.first_leg == turn.last_leg;
-        let [left, right] = match turn_deg.abs() {
+        let (side, [left, right]) = match turn_deg.abs() {
             _ if turn.choice == Choice::Bend => return None,
-            angle if angle < MIN_TURN_DEG && !is_single_fork => return None,
-            angle if angle < MAX_SLIGHT_DEG => {
-                [ManeuverType::SlightLeft, ManeuverType::SlightRight]
+            angle if angle < MIN_TURN_DEG && sidestep_m.abs() > MERGE_GAP_M => {
+                (sidestep_m, SLIGHT_TURNS)
             }
-            angle if angle < MAX_REGULAR_DEG => [ManeuverType::Left, ManeuverType::Right],
-            angle if angle < MAX_SHARP_DEG => [ManeuverType::SharpLeft, ManeuverType::SharpRight],
-            _ => [ManeuverType::UTurn; 2],
+            angle if angle < MIN_TURN_DEG && !is_single_fork => return None,
+            angle if angle < MAX_SLIGHT_DEG => (turn_deg, SLIGHT_TURNS),
+            angle if angle < MAX_REGULAR_DEG => (turn_deg, REGULAR_TURNS),
+            // Crossing a street to go back on its other side is not turning on the spot.
+            _ if sidestep_m.abs() > MAX_U_TURN_WIDTH_M => (sidestep_m, SHARP_TURNS),
+            angle if angle < MAX_SHARP_DEG => (turn_deg, SHARP_TURNS),
+            _ => return Some(ManeuverType::UTurn),
         };
-        Some(if turn_deg < 0.0 { left } else { right })
+        Some(if side < 0.0 { left } else { right })
     }
 
     fn get_incoming(&self, leg: &Leg) -> Coord {
@@ -236,28 +248,13 @@ impl<'a> Describer<'a> {
                 let is_stub = length_m < END_MARGIN_M && index + 1 < end_leg;
                 match leg.name_id {
                     _ if is_stub => None,
-                    None if leg.profile.kind == WayKind::Sidewalk => {
-                        self.find_parallel_street(leg, length_m)
-                    }
+                    None if leg.profile.kind == WayKind::Sidewalk => find_parallel_street(
+                        self.graph,
+                        &self.path.points[leg.point_index..],
+                        length_m,
+                    ),
                     name_id => name_id,
                 }
-            })
-    }
-
-    fn find_parallel_street(&self, leg: &Leg, length_m: f64) -> Option<NameId> {
-        let points = &self.path.points[leg.point_index..];
-        let end = interpolate_along(points[0], points, length_m.min(2.0 * NAME_LOOKAHEAD_M));
-        let middle = interpolate_along(points[0], points, measure_distance(points[0], end) / 2.0);
-        self.graph
-            .segments
-            .nearest_neighbor_iter_with_distance_2(middle)
-            .take_while(|&(_, distance_2)| distance_2 <= MAX_SIDEWALK_OFFSET_M.powi(2))
-            .find_map(|(segment, _)| {
-                let edge = self.graph.get_edge(segment.data.0);
-                let name_id = edge.name_id.filter(|_| edge.profile.kind.is_road())?;
-                let skew_deg =
-                    measure_turn(end - points[0], segment.geom().to - segment.geom().from).abs();
-                (skew_deg.min(180.0 - skew_deg) <= MAX_SIDEWALK_SKEW_DEG).then_some(name_id)
             })
     }
 }

@@ -1,6 +1,7 @@
 //! Walking routes, and the reachable point of each place. docs/routing.md describes the method.
 
 mod access;
+mod approach;
 mod extract;
 mod extract_areas;
 mod feature;
@@ -13,6 +14,7 @@ mod plane;
 mod planner;
 mod router;
 mod search;
+mod sidewalk;
 mod snap;
 mod store;
 mod tile;

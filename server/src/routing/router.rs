@@ -145,7 +145,9 @@ async fn build_graph(
             .map(|row| decode_features(&row))
             .collect::<Result<_, _>>()
             .map_err(Arc::new)?;
-        Ok(Arc::new(Graph::build(tile, features.iter().flatten())))
+        Ok(Arc::new(
+            Graph::build(tile, features.iter().flatten()).with_lower_bounds(),
+        ))
     })
     .await?
 }

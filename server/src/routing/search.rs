@@ -2,14 +2,14 @@
 
 use geo::Coord;
 use pathfinding::directed::astar::astar;
-use rustc_hash::FxHashMap;
 
+use super::approach::Terminal;
 use super::feature::{WayProfile, to_cost};
 use super::graph::{EdgeId, Graph, NameId, VertexId};
-use super::plane::{measure_distance, measure_length};
-use super::snap::{Anchor, Snap, is_same_area};
+use super::plane::measure_distance;
+use super::snap::{Anchor, EdgePoint, Snap};
 
-/// Bounds the time and memory of one search. A 10 km walk in a dense city needs a tenth of it.
+/// Bounds the time and memory of one search.
 const MAX_EXPANDED_VERTEX_COUNT: usize = 500_000;
 
 const START: VertexId = VertexId::MAX - 1;
@@ -34,16 +34,17 @@ pub struct Leg {
     pub name_id: Option<NameId>,
 }
 
-/// The way from a snapped point to a vertex or to the other snapped point.
-struct Approach {
-    cost: u32,
-    points: Vec<Coord>,
-}
-
 pub fn find_path(graph: &Graph, start: Snap, goal: Snap) -> Option<Path> {
-    let mut departures = list_approaches(graph, start, true);
-    departures.extend(find_direct_approach(graph, start, goal).map(|approach| (GOAL, approach)));
-    let arrivals = list_approaches(graph, goal, false);
+    let (origin, destination) = (Terminal::new(graph, start), Terminal::new(graph, goal));
+    let mut departures = origin.list_approaches(true);
+    departures.extend(
+        origin
+            .find_direct_approach(&destination)
+            .map(|approach| (GOAL, approach)),
+    );
+    let arrivals = destination.list_approaches(false);
+    let lower_bound =
+        graph.prepare_lower_bound(arrivals.iter().map(|(&id, approach)| (id, approach.cost)));
     let start_links: Vec<_> = departures
         .iter()
         .map(|(&id, approach)| (id, approach.cost))
@@ -70,6 +71,7 @@ pub fn find_path(graph: &Graph, start: Snap, goal: Snap) -> Option<Path> {
                 0
             } else {
                 to_cost(measure_distance(graph.get_position(id), goal.point))
+                    .max(lower_bound.estimate_cost(id))
             }
         },
         |&id| {
@@ -97,113 +99,6 @@ pub fn find_path(graph: &Graph, start: Snap, goal: Snap) -> Option<Path> {
     Some(path)
 }
 
-/// Returns the ways between `snap` and its adjacent vertices, each in walking order.
-fn list_approaches(graph: &Graph, snap: Snap, is_departure: bool) -> FxHashMap<VertexId, Approach> {
-    let profile = get_way(graph, snap).0;
-    let outward_lines: Vec<(VertexId, Vec<Coord>)> = match snap.anchor {
-        Anchor::Area(area) => area
-            .list_visible_vertices(snap.point)
-            .map(|id| (id, vec![snap.point, graph.get_position(id)]))
-            .collect(),
-        Anchor::Edge {
-            edge_id,
-            point_index,
-        } => {
-            let edge = graph.get_edge(edge_id);
-            let (before, after) = graph.get_points(edge).split_at(point_index + 1);
-            let to_start = (
-                edge.start,
-                std::iter::once(&snap.point)
-                    .chain(before.iter().rev())
-                    .copied()
-                    .collect(),
-            );
-            let to_end = (
-                edge.end,
-                std::iter::once(&snap.point).chain(after).copied().collect(),
-            );
-            [(to_start, !is_departure), (to_end, is_departure)]
-                .into_iter()
-                .filter_map(|(line, is_forward)| {
-                    profile.direction.allows(is_forward).then_some(line)
-                })
-                .collect()
-        }
-    };
-    let mut approaches: FxHashMap<VertexId, Approach> = FxHashMap::default();
-    for (vertex_id, mut points) in outward_lines {
-        if !is_departure {
-            points.reverse();
-        }
-        let approach = Approach::new(profile, points);
-        // Both directions of a loop lead to the same vertex.
-        if approaches
-            .get(&vertex_id)
-            .is_none_or(|other| approach.cost < other.cost)
-        {
-            approaches.insert(vertex_id, approach);
-        }
-    }
-    approaches
-}
-
-/// Returns the way between two points of one edge or one area that passes no vertex.
-fn find_direct_approach(graph: &Graph, start: Snap, goal: Snap) -> Option<Approach> {
-    let profile = get_way(graph, start).0;
-    let between: Vec<Coord> = match (start.anchor, goal.anchor) {
-        (Anchor::Area(area), _) if is_same_area(start, goal) => area
-            .surface
-            .can_cross(start.point, goal.point)
-            .then(Vec::new)?,
-        (
-            Anchor::Edge {
-                edge_id,
-                point_index: first,
-            },
-            Anchor::Edge {
-                edge_id: goal_edge_id,
-                point_index: last,
-            },
-        ) if edge_id == goal_edge_id => {
-            let points = graph.get_points(graph.get_edge(edge_id));
-            let is_forward = (first, measure_distance(points[first], start.point))
-                <= (last, measure_distance(points[last], goal.point));
-            if !profile.direction.allows(is_forward) {
-                return None;
-            }
-            if is_forward {
-                points[first + 1..=last].to_vec()
-            } else {
-                points[last + 1..=first].iter().rev().copied().collect()
-            }
-        }
-        _ => return None,
-    };
-    Some(Approach::new(
-        profile,
-        [&[start.point], between.as_slice(), &[goal.point]].concat(),
-    ))
-}
-
-fn get_way(graph: &Graph, snap: Snap) -> (WayProfile, Option<NameId>, Option<EdgeId>) {
-    match snap.anchor {
-        Anchor::Area(area) => (area.profile, area.name_id, None),
-        Anchor::Edge { edge_id, .. } => {
-            let edge = graph.get_edge(edge_id);
-            (edge.profile, edge.name_id, Some(edge_id))
-        }
-    }
-}
-
-impl Approach {
-    fn new(profile: WayProfile, points: Vec<Coord>) -> Self {
-        Self {
-            cost: profile.compute_cost(measure_length(&points)),
-            points,
-        }
-    }
-}
-
 impl Path {
     fn push_approach(
         &mut self,
@@ -212,7 +107,13 @@ impl Path {
         vertex_id: Option<VertexId>,
         points: &[Coord],
     ) {
-        let (profile, name_id, edge_id) = get_way(graph, snap);
+        let (profile, name_id, edge_id) = match snap.anchor {
+            Anchor::Area(area) => (area.profile, area.name_id, None),
+            Anchor::Edge(EdgePoint { edge_id, .. }) => {
+                let edge = graph.get_edge(edge_id);
+                (edge.profile, edge.name_id, Some(edge_id))
+            }
+        };
         let leg = Leg {
             point_index: self.points.len() - 1,
             vertex_id,

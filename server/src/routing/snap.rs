@@ -2,7 +2,7 @@
 
 use geo::Coord;
 
-use super::graph::{Area, ComponentId, EdgeId, Graph, crosses_any};
+use super::graph::{Area, ComponentId, EdgeId, Graph, IndexedSegment, crosses_any};
 use super::plane::trim_segment;
 
 /// The longest straight line between an end of the walk and the mapped path.
@@ -20,12 +20,27 @@ const FRAGMENT_PENALTY_M: f64 = 100.0;
 
 #[derive(Clone, Copy)]
 pub enum Anchor<'a> {
-    /// On the segment that starts at point `point_index` of the edge.
-    Edge {
-        edge_id: EdgeId,
-        point_index: usize,
-    },
+    Edge(EdgePoint),
     Area(&'a Area),
+}
+
+/// A point on the segment that starts at point `point_index` of an edge.
+#[derive(Clone, Copy)]
+pub struct EdgePoint {
+    pub edge_id: EdgeId,
+    pub point_index: usize,
+    pub point: Coord,
+}
+
+impl EdgePoint {
+    pub fn nearest_to(segment: &IndexedSegment, origin: Coord) -> Self {
+        let (edge_id, point_index) = segment.data;
+        Self {
+            edge_id,
+            point_index: point_index as usize,
+            point: segment.geom().nearest_point(&origin),
+        }
+    }
 }
 
 #[derive(Clone, Copy)]
@@ -94,14 +109,11 @@ impl Endpoint {
             if off_path_m > limit_m {
                 break;
             }
-            let (edge_id, point_index) = segment.data;
-            let component_id = graph.get_component_id(graph.get_edge(edge_id).start);
+            let edge = graph.get_edge(segment.data.0);
+            let component_id = graph.get_component_id(edge.start);
             if accept(component_id) {
-                let point = segment.geom().nearest_point(&self.point);
-                let anchor = Anchor::Edge {
-                    edge_id,
-                    point_index: point_index as usize,
-                };
+                let edge_point = EdgePoint::nearest_to(segment, self.point);
+                let (point, anchor) = (edge_point.point, Anchor::Edge(edge_point));
                 let snap = Snap {
                     point,
                     anchor,
@@ -109,7 +121,7 @@ impl Endpoint {
                     off_path_m,
                 };
                 if off_path_m <= self.position_error_m || !is_obstructed(graph, self.point, point) {
-                    let is_outline = graph.get_edge(edge_id).profile.kind.is_area();
+                    let is_outline = edge.profile.kind.is_area();
                     return Some(if is_outline {
                         enter_area(graph, snap)
                     } else {

@@ -95,6 +95,7 @@ pub fn build_graph<'a>(tile: Tile, features: impl IntoIterator<Item = &'a WalkFe
         names,
         component_ids,
         components,
+        reference_costs: Vec::new(),
         segments,
         barriers,
         areas: RTree::bulk_load(areas),

@@ -3,6 +3,7 @@
 mod areas;
 mod builder;
 mod components;
+mod lower_bounds;
 mod surface;
 
 use std::ops::Range;
@@ -12,6 +13,7 @@ use rstar::RTree;
 use rstar::primitives::{GeomWithData, Line, Rectangle};
 
 pub use self::components::Component;
+use self::lower_bounds::ReferenceCosts;
 use self::surface::Waypoint;
 pub use self::surface::{Surface, crosses_any};
 use super::feature::{WalkFeature, WayProfile};
@@ -61,6 +63,8 @@ pub struct Graph {
     names: Vec<String>,
     component_ids: Vec<ComponentId>,
     components: Vec<Component>,
+    /// One entry per vertex, or none before [`Self::with_lower_bounds`].
+    reference_costs: Vec<ReferenceCosts>,
     /// The segments on which a route may start or end.
     pub segments: RTree<IndexedSegment>,
     pub barriers: RTree<geo::Line>,
@@ -118,6 +122,7 @@ impl Graph {
             + size_of_val(self.edges.as_slice())
             + size_of_val(self.points.as_slice())
             + size_of_val(self.component_ids.as_slice())
+            + size_of_val(self.reference_costs.as_slice())
             + self.names.len() * NAME_BYTES
             + (self.segments.size() + self.barriers.size()) * TREE_ENTRY_BYTES
             + area_bytes

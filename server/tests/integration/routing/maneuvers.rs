@@ -171,3 +171,27 @@ async fn a_sidewalk_takes_the_name_of_its_street() {
         ]
     );
 }
+
+#[tokio::test]
+async fn crossing_a_street_to_go_back_names_the_side() {
+    let town = draw_junctions(&[(0, 0), (100, 0), (100, 10), (0, 10)])
+        .serve()
+        .await;
+
+    assert_eq!(
+        town.walk((0, 0), (0, 10)).await.get_turns(),
+        ["sharpLeft at (100, 0)"]
+    );
+}
+
+#[tokio::test]
+async fn a_wide_sidestep_is_announced_although_the_direction_stays() {
+    let town = draw_junctions(&[(0, 0), (100, 0), (100, 12), (108, 12), (108, 24), (200, 24)])
+        .serve()
+        .await;
+
+    assert_eq!(
+        town.walk((0, 0), (200, 24)).await.get_turns(),
+        ["slightLeft at (100, 0)"]
+    );
+}

@@ -182,3 +182,17 @@ async fn crosses_a_square_to_a_destination_beside_it() {
         [(0, 0), (100, 30), (110, 30)]
     );
 }
+
+#[tokio::test]
+async fn leaves_a_square_on_a_way_that_has_no_node_on_its_outline() {
+    let town = Map::new()
+        .rectangle((0, 0), (100, 100), PLAZA)
+        .way(&[(-50, 50), (95, 50)], FOOTWAY)
+        .serve()
+        .await;
+
+    assert_eq!(
+        town.walk((20, 55), (-30, 50)).await.points,
+        [(20, 55), (20, 50), (-30, 50)]
+    );
+}
