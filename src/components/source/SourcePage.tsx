@@ -54,6 +54,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     ...StyleSheet.absoluteFill,
     gap: spacing.lg,
     padding: SCREEN_MARGIN,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
   },
 }));

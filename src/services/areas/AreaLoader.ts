@@ -103,6 +103,10 @@ export class AreaLoader<Item extends {id: string}> {
 
     for (const circle of this.planQueries(load.required)) {
       const result = await fetchArea(this.layer, this.services, circle);
+      if (result.kind === 'ok') {
+        // In a vehicle, the response may arrive only after a later load has replaced this one.
+        writeArea(this.cache, this.layer.kind, result.value);
+      }
       if (load !== this.currentLoad) {
         return;
       }
@@ -161,7 +165,6 @@ export class AreaLoader<Item extends {id: string}> {
   private addArea(load: Load, area: Area<Item>): void {
     const olderAreas = this.areas.filter(olderArea => !supersedesArea(area, olderArea));
     this.publishAreas(load, [area, ...olderAreas], 'areaLoading');
-    writeArea(this.cache, this.layer.kind, area);
   }
 
   private handleFailure(load: Load, failure: ApiFailure): void {
