@@ -89,6 +89,15 @@ describe('loading around the user', () => {
     expect(getNames(app)).toEqual([]);
   });
 
+  test('a user who outruns every response still gets places', async () => {
+    const app = await launchAtOrigin({delayMs: 7000});
+    for (const northM of [350, 700]) {
+      await advanceTime(5000);
+      await app.moveTo(0, northM);
+    }
+    expect(getNames(app)).toEqual(['Near']);
+  });
+
   test('another centre loads without disturbing the user’s places', async () => {
     const app = await launchAtOrigin();
     const loader = app.store.dispatch(createSurroundingsLoader());
