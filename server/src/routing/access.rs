@@ -40,7 +40,9 @@ pub fn classify_way(tags: &Tags) -> Option<WayProfile> {
 pub fn classify_area(tags: &Tags) -> Option<WayProfile> {
     let is_pedestrian = tags.has_value("highway", &["pedestrian", "footway", "path"]);
     let is_tagged_as_area = || tags.has("area") || tags.has_value("type", &["multipolygon"]);
-    let (kind, cost_percent) = if (is_pedestrian && is_tagged_as_area()) || is_pier(tags) {
+    let (kind, cost_percent) = if is_pier(tags) {
+        (WayKind::PierArea, FOOTWAY_COST_PERCENT)
+    } else if is_pedestrian && is_tagged_as_area() {
         (WayKind::PedestrianArea, FOOTWAY_COST_PERCENT)
     } else if tags.has_value("place", &["square"])
         && !tags.has_value("leisure", &["park"])

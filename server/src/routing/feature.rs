@@ -73,6 +73,7 @@ pub enum WayKind {
     PedestrianArea,
     /// A `place=square` that says nothing of its surface.
     Square,
+    PierArea,
 }
 
 impl WayKind {
@@ -81,7 +82,11 @@ impl WayKind {
     }
 
     pub fn is_area(self) -> bool {
-        matches!(self, Self::PedestrianArea | Self::Square)
+        matches!(self, Self::PedestrianArea | Self::Square | Self::PierArea)
+    }
+
+    pub fn is_pier(self) -> bool {
+        matches!(self, Self::Pier | Self::PierArea)
     }
 }
 

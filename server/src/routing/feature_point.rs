@@ -125,7 +125,7 @@ impl<'a> Footprint<'a> {
             else {
                 continue;
             };
-            let barrier_penalty_m = if is_obstructed(self.graph, sample, snap.point) {
+            let barrier_penalty_m = if is_obstructed(&self.graph.barriers, sample, snap.point) {
                 MAX_BARRIER_DETOUR_M
             } else {
                 0.0
@@ -140,7 +140,7 @@ impl<'a> Footprint<'a> {
         let (_, sample, path_point) = best?;
         Some(match self.outline.closest_point(&path_point.into()) {
             Closest::Intersection(point) | Closest::SinglePoint(point)
-                if !is_obstructed(self.graph, point.0, path_point) =>
+                if !is_obstructed(&self.graph.barriers, point.0, path_point) =>
             {
                 point.0
             }

@@ -80,7 +80,7 @@ fn build_response(graph: &Graph, request: RouteRequest, path: &Path) -> RouteRes
             route_index,
             maneuver_type,
             street_name: None,
-        })
+        });
     };
     if off_path_m > ARRIVAL_RADIUS_M {
         push_maneuver(path_end_index, ManeuverType::LeavePath);

@@ -140,9 +140,9 @@ impl Path {
         };
         let points = graph.get_points(edge).iter();
         if edge.start == source {
-            self.push_leg(leg, points)
+            self.push_leg(leg, points);
         } else {
-            self.push_leg(leg, points.rev())
+            self.push_leg(leg, points.rev());
         }
         Some(())
     }

@@ -120,7 +120,9 @@ impl Endpoint {
                     component_id,
                     off_path_m,
                 };
-                if off_path_m <= self.position_error_m || !is_obstructed(graph, self.point, point) {
+                if off_path_m <= self.position_error_m
+                    || !is_obstructed(&graph.barriers, self.point, point)
+                {
                     let is_outline = edge.profile.kind.is_area();
                     return Some(if is_outline {
                         enter_area(graph, snap)
@@ -170,9 +172,8 @@ fn enter_area<'a>(graph: &'a Graph, snap: Snap<'a>) -> Snap<'a> {
         })
 }
 
-pub fn is_obstructed(graph: &Graph, start: Coord, end: Coord) -> bool {
-    trim_segment(start, end, BARRIER_TOLERANCE_M)
-        .is_some_and(|line| crosses_any(&graph.barriers, line))
+pub fn is_obstructed(barriers: &rstar::RTree<geo::Line>, start: Coord, end: Coord) -> bool {
+    trim_segment(start, end, BARRIER_TOLERANCE_M).is_some_and(|line| crosses_any(barriers, line))
 }
 
 /// Snaps both ends of a walk to one component.

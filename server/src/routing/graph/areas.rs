@@ -131,7 +131,9 @@ impl Outline<'_> {
             let point = points[index];
             let previous = points[index.checked_sub(1).unwrap_or(points.len() - 2)];
             let next = points[index + 1];
-            let is_entrance = builder.outline_use_counts[position] > 1
+            // Any point of a pier can be the one that gets linked to the shore.
+            let is_entrance = self.area.profile.kind.is_pier()
+                || builder.outline_use_counts[position] > 1
                 || builder.outline_vertex_ids.contains_key(position);
             // A shortest crossing bends only at corners that point into the surface.
             let is_corner =

@@ -7,6 +7,7 @@ use rustc_hash::{FxHashMap, FxHashSet};
 
 use super::areas::{add_area, count_outline_uses};
 use super::components::find_components;
+use super::piers::link_piers;
 use super::{Edge, EdgeId, Graph, IndexedSegment, Link, NameId, VertexId, to_id};
 use crate::osm::Position;
 use crate::projection::Projection;
@@ -22,7 +23,7 @@ pub struct GraphBuilder<'a> {
     pub projection: Projection,
     pub positions: Vec<Coord>,
     pub edges: Vec<Edge>,
-    points: Vec<Coord>,
+    pub points: Vec<Coord>,
     name_ids: FxHashMap<&'a str, NameId>,
     /// How many area outlines have a point at each position.
     pub outline_use_counts: FxHashMap<Position, u32>,
@@ -40,7 +41,7 @@ pub fn build_graph<'a>(tile: Tile, features: impl IntoIterator<Item = &'a WalkFe
             WalkFeature::Way(way) => ways.push(way),
             WalkFeature::Area(area) => areas.push(area),
             WalkFeature::Barrier(positions) => {
-                barriers.extend(project_line(projection, positions).lines())
+                barriers.extend(project_line(projection, positions).lines());
             }
         }
     }
@@ -71,6 +72,21 @@ pub fn build_graph<'a>(tile: Tile, features: impl IntoIterator<Item = &'a WalkFe
         .into_iter()
         .filter_map(|area| add_area(&mut builder, area, &mut segments, &barriers))
         .collect();
+
+    if builder.edges.iter().any(|edge| edge.profile.kind.is_pier()) {
+        let (component_ids, components) = find_components(
+            tile,
+            builder.positions.len(),
+            &builder.edges,
+            &builder.points,
+        );
+        link_piers(
+            &mut builder,
+            &mut segments,
+            &barriers,
+            (&component_ids, &components),
+        );
+    }
 
     let (link_offsets, links) = builder.list_links();
     let (component_ids, components) = find_components(

@@ -41,8 +41,8 @@ pub fn find_components(
         component_ids[edge.end as usize] = to_id(index);
         let edge_points = edge.slice_points(points);
         let (length_m, leaves_tile) = &mut summaries[index];
-        // The many edges across a square would make an isolated one look like a network.
-        if !edge.profile.kind.is_area() {
+        // The many edges of a square or a marina would make an isolated one look like a network.
+        if !edge.profile.kind.is_area() && !edge.profile.kind.is_pier() {
             *length_m += measure_length(edge_points);
         }
         *leaves_tile |= edge_points

@@ -4,6 +4,7 @@ mod areas;
 mod builder;
 mod components;
 mod lower_bounds;
+mod piers;
 mod surface;
 
 use std::ops::Range;

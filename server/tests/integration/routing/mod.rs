@@ -6,6 +6,7 @@ mod feature_points;
 mod limits;
 mod maneuvers;
 pub mod map;
+mod piers;
 mod reference;
 mod snapping;
 mod squares;
