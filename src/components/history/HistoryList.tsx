@@ -54,7 +54,10 @@ export function HistoryList({onSelect, onClearAll}: HistoryListProps): ReactElem
           icon={TriangleAlert}
           title={t('history.failed.title')}
           description={t('history.failed.description')}
-          actions={[{label: t('common.retry'), onPress: () => dispatch(loadHistory())}]}
+          actions={[
+            {label: t('common.retry'), onPress: () => dispatch(loadHistory())},
+            {label: t('history.clearAll'), onPress: onClearAll},
+          ]}
         />
       );
     case 'ready':

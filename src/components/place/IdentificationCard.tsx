@@ -9,7 +9,7 @@ import {SaveButton} from './SaveButton';
 
 const BADGE_SIZE = 48;
 /** A longer name is set smaller, so that the story stays in view. */
-const MAX_TITLE_LENGTH = 18;
+const MAX_TITLE_LENGTH = 15;
 const MAX_NAME_FONT_SCALE = 1.4;
 
 export function IdentificationCard({place}: {place: Place}): ReactElement {

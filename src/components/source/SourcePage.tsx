@@ -30,7 +30,7 @@ export function SourcePage({url, onError}: SourcePageProps): ReactElement {
   }, [isLoaded]);
 
   return (
-    <View style={[styles.page, {marginBottom: insets.bottom}]}>
+    <View style={[styles.page, {paddingBottom: insets.bottom}]}>
       <WebView url={url} onLoad={() => setIsLoaded(true)} onError={onError} />
       {!isLoaded && (
         <View
@@ -49,7 +49,7 @@ export function SourcePage({url, onError}: SourcePageProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  page: {flex: 1},
+  page: {flex: 1, backgroundColor: colors.surface},
   skeleton: {
     ...StyleSheet.absoluteFill,
     gap: spacing.lg,
