@@ -1,11 +1,15 @@
 //! The map provider's record: English sentences composed from a place's OpenStreetMap tags.
 
 mod date;
+mod wording;
 
 use std::collections::BTreeMap;
 
 use chrono::{DateTime, Utc};
 
+use self::wording::{
+    capitalize_word, capitalize_words, end_sentence, format_length, prepend_article,
+};
 use super::{
     model::{SourceProvider, SourceRecord, format_source_id},
     text,
@@ -14,7 +18,6 @@ use crate::{language::ENGLISH, places::model::PlaceSummary};
 
 const LICENSE: &str = "ODbL 1.0";
 const LICENSE_URL: &str = "https://www.openstreetmap.org/copyright";
-const FEET_PER_METRE: f32 = 3.280_84;
 
 pub type PlaceTags = BTreeMap<String, String>;
 
@@ -237,66 +240,6 @@ impl MapFeature<'_> {
             (last, others) => format!("{} and {last}", others.join(", ")),
         })
     }
-}
-
-fn format_length(metres: f32) -> String {
-    let rounded = if metres < 10.0 {
-        (metres * 10.0).round() / 10.0
-    } else {
-        metres.round()
-    };
-    let format_quantity = |value: f32, singular: &str, plural: &str| {
-        let number = value.to_string();
-        format!("{number} {}", if number == "1" { singular } else { plural })
-    };
-    format!(
-        "{} ({})",
-        format_quantity(rounded, "metre", "metres"),
-        format_quantity((metres * FEET_PER_METRE).round(), "foot", "feet")
-    )
-}
-
-fn prepend_article(phrase: &str) -> String {
-    let lowercase = phrase.to_lowercase();
-    let starts_with_vowel_sound = lowercase.starts_with(['a', 'e', 'i', 'o', 'u'])
-        && !lowercase.starts_with("uni")
-        && !lowercase.starts_with("ukr");
-    format!(
-        "{} {phrase}",
-        if starts_with_vowel_sound { "an" } else { "a" }
-    )
-}
-
-fn capitalize_word(word: &str) -> String {
-    let mut characters = word.chars();
-    characters
-        .next()
-        .into_iter()
-        .flat_map(char::to_uppercase)
-        .chain(characters)
-        .collect()
-}
-
-fn capitalize_words(phrase: &str) -> String {
-    let capitalize = |word| {
-        if matches!(word, "and" | "of") {
-            word.to_owned()
-        } else {
-            capitalize_word(word)
-        }
-    };
-    phrase
-        .split(' ')
-        .map(capitalize)
-        .collect::<Vec<_>>()
-        .join(" ")
-}
-
-fn end_sentence(mut sentence: String) -> String {
-    if !sentence.ends_with(['.', '!', '?', '。']) {
-        sentence.push('.');
-    }
-    sentence
 }
 
 #[cfg(test)]

@@ -2,13 +2,12 @@
 
 use std::{collections::BTreeMap, time::Duration};
 
-use serde::{
-    Deserialize,
-    de::{DeserializeOwned, IgnoredAny},
-};
-use serde_json::Value;
+use serde::de::DeserializeOwned;
 
-use super::article::{self, Article};
+use super::{
+    article::{self, Article},
+    response::{EntitiesBody, Envelope, Pages, Query, QueryBody},
+};
 use crate::{
     config::{LANGUAGE_PLACEHOLDER, WikipediaConfig},
     coordinate::Coordinate,
@@ -216,74 +215,4 @@ impl<'a> WikimediaClient<'a> {
 
 pub fn is_language_code(code: &str) -> bool {
     (2..=3).contains(&code.len()) && code.bytes().all(|byte| byte.is_ascii_lowercase())
-}
-
-#[derive(Deserialize)]
-struct Envelope<T> {
-    error: Option<ErrorBody>,
-    #[serde(flatten)]
-    body: T,
-}
-
-#[derive(Deserialize)]
-struct ErrorBody {
-    code: String,
-}
-
-#[derive(Default, Deserialize)]
-#[serde(default)]
-struct EntitiesBody {
-    /// Untyped, because Wikibase writes an empty object as `[]`.
-    entities: BTreeMap<String, Value>,
-}
-
-#[derive(Default, Deserialize)]
-#[serde(default)]
-struct QueryBody {
-    query: Query,
-}
-
-#[derive(Default, Deserialize)]
-#[serde(default)]
-struct Query {
-    redirects: Vec<Redirect>,
-    pages: Option<Pages>,
-    geosearch: Vec<Page>,
-}
-
-#[derive(Deserialize)]
-struct Redirect {
-    tofragment: Option<IgnoredAny>,
-}
-
-/// A list in format version 2, and a map by page id in version 1.
-#[derive(Deserialize)]
-#[serde(untagged)]
-enum Pages {
-    List(Vec<Page>),
-    Map(BTreeMap<String, Page>),
-}
-
-impl Pages {
-    fn into_first(self) -> Option<Page> {
-        match self {
-            Self::List(pages) => pages.into_iter().next(),
-            Self::Map(pages) => pages.into_values().next(),
-        }
-    }
-}
-
-#[derive(Default, Deserialize)]
-#[serde(default)]
-struct Page {
-    ns: Option<i32>,
-    title: String,
-    extract: String,
-    pageprops: PageProperties,
-}
-
-#[derive(Default, Deserialize)]
-struct PageProperties {
-    disambiguation: Option<IgnoredAny>,
-    wikibase_item: Option<String>,
 }

@@ -4,6 +4,7 @@ mod article;
 mod client;
 mod lookup;
 mod resolve;
+mod response;
 
 use serde::{Deserialize, Serialize};
 use tokio::time::{Instant, timeout_at};
