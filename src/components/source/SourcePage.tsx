@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
 import {useServices} from '../../context/ServicesContext';
 import {createThemedStyles} from '../../hooks/useTheme';
+import {CURVE_HEIGHT} from '../common/CurvedBackground';
 import {Skeleton} from '../common/Skeleton';
 
 export const PAGE_TIMEOUT_MS = 15_000;
@@ -49,9 +50,17 @@ export function SourcePage({url, onError}: SourcePageProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  page: {flex: 1, backgroundColor: colors.surface},
+  // The background continues behind the header's curve.
+  page: {
+    flex: 1,
+    zIndex: -1,
+    marginTop: -CURVE_HEIGHT,
+    paddingTop: CURVE_HEIGHT,
+    backgroundColor: colors.surface,
+  },
   skeleton: {
     ...StyleSheet.absoluteFill,
+    top: CURVE_HEIGHT,
     gap: spacing.lg,
     padding: SCREEN_MARGIN,
     backgroundColor: colors.surface,
