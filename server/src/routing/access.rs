@@ -1,9 +1,8 @@
 //! Reads from OpenStreetMap tags where pedestrians may walk, and at what cost.
 
-use super::feature::{Direction, WayKind, WayProfile};
+use super::feature::{Direction, FOOTWAY_COST_PERCENT, WayKind, WayProfile};
 use crate::osm::Tags;
 
-const FOOTWAY_COST_PERCENT: u16 = 100;
 /// The surface of a bare `place=square` is unknown, so a mapped way across it is preferred.
 const SQUARE_COST_PERCENT: u16 = 115;
 const ROAD_WITH_SIDEWALK_COST_PERCENT: u16 = 105;
@@ -89,7 +88,7 @@ pub fn is_obstacle(tags: &Tags) -> bool {
         || tags.has_value("leisure", &["garden", "swimming_pool"])
 }
 
-fn is_pier(tags: &Tags) -> bool {
+pub fn is_pier(tags: &Tags) -> bool {
     tags.has_value("man_made", &["pier"])
 }
 

@@ -4,9 +4,9 @@ use geo::{BoundingRect, LineString, Rect};
 use rayon::prelude::*;
 use rustc_hash::{FxHashMap, FxHashSet};
 
-use super::access::{classify_way, is_barrier, is_blocking_node};
+use super::access::{classify_way, is_barrier, is_blocking_node, is_pier};
 use super::extract_areas::extract_areas;
-use super::feature::{WalkFeature, Walkway, WayNode};
+use super::feature::{WalkFeature, Walkway, WayKind, WayNode, WayProfile};
 use crate::osm::{ElementId, ElementType, OsmData, Position, Tags, Way, unwrap_longitude};
 
 /// The walk features of one way or relation.
@@ -48,7 +48,10 @@ pub(super) fn to_way_id(way: &Way) -> ElementId {
 }
 
 fn extract_line(data: &OsmData, way: &Way, blocked_ids: &FxHashSet<i64>) -> Option<WalkElement> {
-    let profile = classify_way(&way.tags);
+    let profile = classify_way(&way.tags).or_else(|| {
+        (is_pier(&way.tags) && !way.is_closed())
+            .then_some(WayProfile::for_footway(WayKind::RestrictedPier))
+    });
     if profile.is_none() && !is_barrier(&way.tags) {
         return None;
     }

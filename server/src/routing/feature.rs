@@ -4,6 +4,8 @@ use serde::{Deserialize, Serialize};
 
 use crate::osm::Position;
 
+pub const FOOTWAY_COST_PERCENT: u16 = 100;
+
 #[derive(Clone, Debug, Serialize, Deserialize)]
 pub enum WalkFeature {
     Way(Walkway),
@@ -38,6 +40,10 @@ pub struct WalkArea {
 }
 
 impl WalkFeature {
+    pub fn is_restricted(&self) -> bool {
+        matches!(self, Self::Way(way) if way.profile.kind == WayKind::RestrictedPier)
+    }
+
     pub fn iter_positions(&self) -> Box<dyn Iterator<Item = Position> + '_> {
         match self {
             Self::Way(way) => Box::new(way.nodes.iter().map(|node| node.position)),
@@ -74,6 +80,9 @@ pub enum WayKind {
     /// A `place=square` that says nothing of its surface.
     Square,
     PierArea,
+    /// Closed to the public. It is a dead end that counts as off the path, and serves only to
+    /// lead towards its tip from the right shore.
+    RestrictedPier,
 }
 
 impl WayKind {
@@ -86,7 +95,7 @@ impl WayKind {
     }
 
     pub fn is_pier(self) -> bool {
-        matches!(self, Self::Pier | Self::PierArea)
+        matches!(self, Self::Pier | Self::PierArea | Self::RestrictedPier)
     }
 }
 
@@ -109,6 +118,17 @@ impl Direction {
 }
 
 impl WayProfile {
+    /// A two-way footway at ground level.
+    pub const fn for_footway(kind: WayKind) -> Self {
+        Self {
+            kind,
+            cost_percent: FOOTWAY_COST_PERCENT,
+            direction: Direction::Both,
+            layer: 0,
+            is_enclosed: false,
+        }
+    }
+
     /// Returns the cost of walking `length_m`, in centimetres of footway.
     pub fn compute_cost(self, length_m: f64) -> u32 {
         to_cost(length_m * f64::from(self.cost_percent) / 100.0)

@@ -60,7 +60,12 @@ pub fn assign_feature_points(landmarks: &mut [Landmark], elements: &[WalkElement
                     bounds.max() + shift,
                 ))
             });
-            let graph = Graph::build(tile, features.flat_map(|entry| &entry.data.features));
+            let graph = Graph::build(
+                tile,
+                features
+                    .flat_map(|entry| &entry.data.features)
+                    .filter(|feature| !feature.is_restricted()),
+            );
             for landmark in landmarks {
                 if let Some(point) = Footprint::new(&graph, landmark).find_feature_point(landmark) {
                     landmark.feature_point = tile.get_projection().unproject(point);

@@ -2,7 +2,7 @@
 
 use geo::Coord;
 
-use super::feature::to_cost;
+use super::feature::{WayKind, to_cost};
 use super::graph::Graph;
 use super::maneuvers::list_maneuvers;
 use super::model::{Maneuver, ManeuverType, RouteRequest, RouteResponse};
@@ -59,7 +59,18 @@ fn build_response(graph: &Graph, request: RouteRequest, path: &Path) -> RouteRes
     let projection = graph.tile.get_projection();
     let [from, to] =
         [request.from, request.to].map(|end| projection.project(geo::Point::from(end).0));
-    let off_path_m = measure_distance(path.points[path.points.len() - 1], to);
+    let last_index = path.points.len() - 1;
+    let gap_m = measure_distance(path.points[last_index], to);
+    let restricted_legs = path
+        .legs
+        .iter()
+        .rev()
+        .take_while(|leg| leg.profile.kind == WayKind::RestrictedPier);
+    let public_end_index = restricted_legs
+        .last()
+        .map_or(last_index, |leg| leg.point_index);
+    let off_path_m = measure_length(&path.points[public_end_index..]) + gap_m;
+    let path_end_index = public_end_index + 1;
 
     let mut route = Vec::with_capacity(path.points.len() + 2);
     route.push(request.from.into());
@@ -68,13 +79,13 @@ fn build_response(graph: &Graph, request: RouteRequest, path: &Path) -> RouteRes
             .iter()
             .map(|&point| to_lat_lon(projection, point)),
     );
-    let path_end_index = route.len() - 1;
-    if off_path_m <= ON_PATH_TOLERANCE_M && path_end_index > 1 {
+    if gap_m <= ON_PATH_TOLERANCE_M && last_index > 0 {
         route.pop();
     }
     route.push(request.to.into());
 
     let mut maneuvers = list_maneuvers(graph, path);
+    maneuvers.retain(|maneuver| maneuver.route_index < path_end_index);
     let mut push_maneuver = |route_index, maneuver_type| {
         maneuvers.push(Maneuver {
             route_index,
@@ -87,8 +98,7 @@ fn build_response(graph: &Graph, request: RouteRequest, path: &Path) -> RouteRes
     }
     push_maneuver(route.len() - 1, ManeuverType::Arrive);
 
-    let distance_m =
-        measure_distance(from, path.points[0]) + measure_length(&path.points) + off_path_m;
+    let distance_m = measure_distance(from, path.points[0]) + measure_length(&path.points) + gap_m;
     RouteResponse {
         route,
         distance_m: (distance_m * 10.0).round() / 10.0,

@@ -36,8 +36,10 @@ pub struct GraphBuilder<'a> {
 pub fn build_graph<'a>(tile: Tile, features: impl IntoIterator<Item = &'a WalkFeature>) -> Graph {
     let projection = tile.get_projection();
     let (mut ways, mut areas, mut barriers) = (Vec::new(), Vec::new(), Vec::<Line>::new());
+    let mut restricted_ways = Vec::new();
     for feature in features {
         match feature {
+            WalkFeature::Way(way) if feature.is_restricted() => restricted_ways.push(way),
             WalkFeature::Way(way) => ways.push(way),
             WalkFeature::Area(area) => areas.push(area),
             WalkFeature::Barrier(positions) => {
@@ -62,6 +64,10 @@ pub fn build_graph<'a>(tile: Tile, features: impl IntoIterator<Item = &'a WalkFe
         blocked_vertex_ids: FxHashSet::default(),
     };
     builder.add_ways(&ways);
+    for way in restricted_ways {
+        // Added alone, a way shares no vertex with another.
+        builder.add_ways(&[way]);
+    }
     let way_edge_ids = 0..to_id(builder.edges.len());
     let mut segments = RTree::bulk_load(
         way_edge_ids

@@ -7,17 +7,11 @@ use rustc_hash::FxHashSet;
 
 use super::builder::GraphBuilder;
 use super::{Component, ComponentId, IndexedSegment, VertexId};
-use crate::routing::feature::{Direction, WayKind, WayProfile};
+use crate::routing::feature::{WayKind, WayProfile};
 use crate::routing::snap::{EdgePoint, is_obstructed};
 
 const MAX_SHORE_GAP_M: f64 = 50.0;
-const SHORE_LINK_PROFILE: WayProfile = WayProfile {
-    kind: WayKind::Pier,
-    cost_percent: 100,
-    direction: Direction::Both,
-    layer: 0,
-    is_enclosed: false,
-};
+const SHORE_LINK_PROFILE: WayProfile = WayProfile::for_footway(WayKind::Pier);
 
 /// Links each fragment that has a pier to the network, once, where the gap is shortest.
 pub fn link_piers(

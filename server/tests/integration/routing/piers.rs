@@ -64,3 +64,18 @@ async fn does_not_link_a_pier_through_a_fence() {
 
     assert_ne!(town.walk((50, 0), (100, -60)).await.path_end, (100, -60));
 }
+
+#[tokio::test]
+async fn leaves_the_path_at_the_root_of_a_restricted_pier() {
+    let town = draw_harbor()
+        .way(&[(100, -10), (100, -120)], "man_made=pier,foot=permit")
+        .serve()
+        .await;
+
+    let walk = town.walk((50, 0), (100, -120)).await;
+
+    assert_eq!(
+        walk.get_turns(),
+        ["right at (100, 0)", "leavePath at (100, -10)"]
+    );
+}
