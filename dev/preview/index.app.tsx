@@ -15,6 +15,7 @@ import {resumeBilling} from '../simulation/resumeBilling';
 import {createBrowserSpeech} from './browserSpeech';
 import {PhoneScreen} from './PhoneScreen';
 import {SIMULATION_READY_EVENT} from './previewWindow';
+import {suppressDragClicks} from './suppressDragClicks';
 
 // Without it, Lottie requests its player from a public CDN.
 setWasmUrl(Asset.fromModule(require('@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm')).uri);
@@ -50,4 +51,5 @@ async function startPreview(): Promise<void> {
   ));
 }
 
+suppressDragClicks();
 startPreview();

@@ -38,7 +38,7 @@ function selectUserViewport(state: RootState): MapViewport | null {
 /** Centres on the phone's time zone, in which each degree of longitude is four minutes. */
 function getWorldViewport(): MapViewport {
   const lon = normalizeOffsetDeg(-new Date().getTimezoneOffset() / 4);
-  return {center: {lat: 20, lon}, zoom: 2.5};
+  return {center: {lat: 32, lon}, zoom: 2.5};
 }
 
 /** Without a position: the newest stored area, else the newest history entry, else the world. */

@@ -147,6 +147,28 @@ describe('pins', () => {
     expect(listPinsAt([statue, fort], 14)).toMatchObject([{place: fort, cluster: {placeCount: 2}}]);
   });
 
+  test('never overlap, and account for every place in view', () => {
+    const offsetM = fc.integer({min: -300, max: 300});
+    const specs = fc.array(fc.record({eastM: offsetM, northM: offsetM, notability: fc.nat(9)}), {
+      size: 'medium',
+    });
+    fc.assert(
+      fc.property(specs, fc.integer({min: 12, max: 16}), (placeSpecs, zoom) => {
+        const pins = listPinsAt(placeSpecs.map(buildPlace), zoom);
+
+        const project = createProjector({center: ORIGIN, zoom});
+        const centers = pins.map(({coordinate}) => project(coordinate.lat, coordinate.lon));
+        const spacings = centers.flatMap(({x, y}, index) =>
+          centers.slice(0, index).map(other => Math.hypot(other.x - x, other.y - y)),
+        );
+        const placeCount = pins.reduce((sum, pin) => sum + (pin.cluster?.placeCount ?? 1), 0);
+        expect(Math.min(...spacings)).toBeGreaterThanOrEqual(34);
+        expect(placeCount).toBe(placeSpecs.length);
+      }),
+      {seed: 1},
+    );
+  });
+
   test('separate at the zoom that their cluster names', () => {
     const [{cluster}] = listPinsAt([statue, fort], 14);
 

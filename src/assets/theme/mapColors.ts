@@ -36,11 +36,11 @@ export const lightMapColors: MapColors = {
 
 export const darkMapColors: MapColors = {
   land: '#0C172E',
-  water: '#030914',
-  coast: '#2C3D62',
+  water: '#0E3A58',
+  coast: '#1B5478',
   grid: '#111E38',
-  building: {fill: '#243455', stroke: '#2E4167'},
-  wall: '#141F3A',
+  building: {fill: '#2B3D63', stroke: '#3A4F7A'},
+  wall: '#1A2745',
   categories: {
     fort: {fill: '#4A3335', stroke: '#80513F'},
     monument: {fill: '#3A3170', stroke: '#5F4CA3'},

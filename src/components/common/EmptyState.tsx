@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
   },
   title: {marginTop: spacing.xl, marginBottom: spacing.sm},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.xxl},
+  actions: {alignSelf: 'flex-start', minWidth: 180, gap: spacing.md, marginTop: spacing.xxl},
 });

@@ -72,8 +72,6 @@ export function SwipeToDelete({testID, onDelete, children}: SwipeToDeleteProps):
 
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{translateX: offsetX.get()}],
-    // A row that is being dragged takes no press.
-    pointerEvents: offsetX.get() === 0 ? 'auto' : 'none',
   }));
   const actionStyle = useAnimatedStyle(() => ({opacity: offsetX.get() < 0 ? 1 : 0}));
 

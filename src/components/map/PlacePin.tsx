@@ -5,6 +5,12 @@ import type {Place} from '../../models/place';
 import type {MapMarker} from '../../services/device/map';
 import {CategoryBadge} from '../common/CategoryBadge';
 
+export const PIN_FRAME = {
+  width: MIN_TOUCH_SIZE,
+  height: MIN_TOUCH_SIZE,
+  anchorY: MIN_TOUCH_SIZE / 2,
+};
+
 export function PlacePin({place}: {place: Place}): ReactElement {
   return (
     <View style={styles.box}>
@@ -19,9 +25,7 @@ export function buildDestinationMarker(place: Place): MapMarker {
   return {
     key: `destination:${place.id}`,
     coordinate: place.featurePoint,
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    anchorY: MIN_TOUCH_SIZE / 2,
+    ...PIN_FRAME,
     view: <PlacePin place={place} />,
   };
 }

@@ -1,27 +1,20 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Viewfinder from '../../assets/illustrations/viewfinder.svg';
 import {SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
 import {AppText} from '../common/AppText';
 import {CURVE_HEIGHT, CurvedBackground} from '../common/CurvedBackground';
 
-/** The height of everything else on the screen, at the default text size. */
-const CONTENT_HEIGHT = 480;
-const MIN_ILLUSTRATION_HEIGHT = 64;
-const MAX_ILLUSTRATION_HEIGHT = 230;
-
 export function OnboardingHero(): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const freeHeight = useSafeAreaFrame().height - insets.top - insets.bottom - CONTENT_HEIGHT;
-  const height = Math.min(MAX_ILLUSTRATION_HEIGHT, Math.max(MIN_ILLUSTRATION_HEIGHT, freeHeight));
   return (
     <View style={[styles.hero, {paddingTop: insets.top + spacing.sm}]}>
       <CurvedBackground />
-      <View aria-hidden style={{marginBottom: height / 12}}>
-        <Viewfinder width="100%" height={height} />
+      <View aria-hidden style={styles.illustration}>
+        <Viewfinder width="100%" height="100%" style={StyleSheet.absoluteFill} />
       </View>
       <AppText
         variant="display"
@@ -45,5 +38,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: CURVE_HEIGHT + spacing.md,
   },
+  illustration: {flexGrow: 1, minHeight: 72, maxHeight: 240, marginBottom: spacing.sm},
   description: {maxWidth: 300, alignSelf: 'center', marginTop: spacing.xs},
 });

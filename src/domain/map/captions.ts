@@ -43,8 +43,8 @@ function claimBox(occupiedBoxes: Box[], box: Box): boolean {
 }
 
 /**
- * Returns, for each pin, the side on which its name covers no other pin or name; undefined for a
- * cluster or where neither side is free. Earlier pins win.
+ * Returns, for each pin, the side on which its name covers no other pin or name; undefined
+ * where neither side is free. Earlier pins win.
  */
 export function assignCaptionSides(
   pins: MapPin[],
@@ -53,13 +53,13 @@ export function assignCaptionSides(
   const project = createProjector(viewport);
   const centers = pins.map(({coordinate}) => project(coordinate.lat, coordinate.lon));
   const occupiedBoxes = centers.map(center => ({...center, ...PIN_OBSTACLE_SIZE}));
-  return pins.map(({place, cluster}, index) => {
+  return pins.map(({place}, index) => {
     const {x, y} = centers[index];
     const size = estimateCaptionSize(place.name);
     const offsetY = PIN_RADIUS + size.height / 2;
     const claimSide = (side: CaptionSide): boolean =>
       claimBox(occupiedBoxes, {x, y: side === 'below' ? y + offsetY : y - offsetY, ...size});
-    return cluster ? undefined : CAPTION_SIDES.find(claimSide);
+    return CAPTION_SIDES.find(claimSide);
   });
 }
 

@@ -3,18 +3,27 @@ import type {Coordinate} from '../../models/geo';
 import type {MapSize, MapViewport} from '../../models/map';
 import type {Place} from '../../models/place';
 import {offsetCoordinate} from '../geo/localFrame';
-import {computeMetresPerPoint, computeWorldSize, MIN_PLACES_ZOOM} from './projection';
+import {
+  computeMetresPerPoint,
+  computeWorldSize,
+  createProjector,
+  MIN_PLACES_ZOOM,
+} from './projection';
 import {toRegion} from './region';
 
 /** Pins nearer to each other than this many points merge. */
-const CLUSTER_RADIUS = 44;
-/** From this zoom, places that still overlap fan out around their common centre. */
-const FAN_OUT_ZOOM = 18;
+const CLUSTER_RADIUS = 58;
+/** From this zoom, places that still overlap fan out around the most notable one. */
+const FAN_OUT_ZOOM = 19;
+/** One level at a time would take too many presses to reach a place. */
+const MIN_EXPANSION_LEVELS = 2;
 const MIN_FAN_RADIUS = 26;
+/** Between the centres of two pins, in points. */
+const MIN_PIN_SPACING = 40;
 
 export interface MapPin {
   coordinate: Coordinate;
-  /** The most notable place of a cluster. */
+  /** A cluster stands on its most notable place, and has that name. */
   place: Place;
   /** Absent for a single place. */
   cluster?: {placeCount: number; expansionZoom: number};
@@ -46,12 +55,34 @@ export function buildPinIndex(places: readonly Place[]): PinIndex {
 }
 
 function fanOutPlaces(places: Place[], center: Coordinate, viewport: MapViewport): MapPin[] {
-  const radius = Math.max(MIN_FAN_RADIUS, (places.length * CLUSTER_RADIUS) / (2 * Math.PI));
+  const radius = Math.max(MIN_FAN_RADIUS, (places.length * MIN_PIN_SPACING) / (2 * Math.PI));
   const radiusM = radius * computeMetresPerPoint(viewport);
   return places.map((place, index) => ({
     place,
     coordinate: offsetCoordinate(center, (360 * index) / places.length, radiusM),
   }));
+}
+
+/** Supercluster spaces the centroids of clusters, so their most notable places can still meet. */
+function mergeOverlappingPins(
+  pins: MapPin[],
+  viewport: MapViewport,
+  expansionZoom: number,
+): MapPin[] {
+  const project = createProjector(viewport);
+  const countPlaces = (pin: MapPin): number => pin.cluster?.placeCount ?? 1;
+  const keptPins: {pin: MapPin; x: number; y: number}[] = [];
+  for (const pin of pins) {
+    const {x, y} = project(pin.coordinate.lat, pin.coordinate.lon);
+    const covering = keptPins.find(kept => Math.hypot(kept.x - x, kept.y - y) < MIN_PIN_SPACING);
+    if (covering) {
+      const placeCount = countPlaces(covering.pin) + countPlaces(pin);
+      covering.pin = {...covering.pin, cluster: {placeCount, expansionZoom}};
+    } else {
+      keptPins.push({pin, x, y});
+    }
+  }
+  return keptPins.map(({pin}) => pin);
 }
 
 /** Returns the pins within `size` around the viewport's centre, the most notable first. */
@@ -71,20 +102,24 @@ export function listPins(index: PinIndex, viewport: MapViewport, size: MapSize):
     ],
     zoomLevel,
   );
-  const pins = features.flatMap(({geometry, properties}): MapPin[] => {
+  const pins = features.flatMap(({properties}): MapPin[] => {
     const {place} = properties;
     const coordinate = {lat: place.lat, lon: place.lon};
     if (!('cluster_id' in properties)) {
       return [{coordinate, place}];
     }
     const {cluster_id: clusterId, point_count: placeCount} = properties;
-    const center = {lat: geometry.coordinates[1], lon: geometry.coordinates[0]};
     if (zoomLevel === FAN_OUT_ZOOM) {
       const places = index.getLeaves(clusterId, Infinity).map(leaf => leaf.properties.place);
-      return fanOutPlaces(places, center, viewport);
+      return fanOutPlaces(places, coordinate, viewport);
     }
-    const expansionZoom = Math.min(FAN_OUT_ZOOM, index.getClusterExpansionZoom(clusterId));
-    return [{coordinate: center, place, cluster: {placeCount, expansionZoom}}];
+    const splitZoom = Math.max(
+      zoomLevel + MIN_EXPANSION_LEVELS,
+      index.getClusterExpansionZoom(clusterId),
+    );
+    const expansionZoom = Math.min(FAN_OUT_ZOOM, splitZoom);
+    return [{coordinate, place, cluster: {placeCount, expansionZoom}}];
   });
-  return pins.sort((first, second) => second.place.notability - first.place.notability);
+  pins.sort((first, second) => second.place.notability - first.place.notability);
+  return zoomLevel === FAN_OUT_ZOOM ? pins : mergeOverlappingPins(pins, viewport, zoomLevel + 1);
 }

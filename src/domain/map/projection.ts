@@ -12,7 +12,7 @@ export const CITY_ZOOM = 14.5;
 export const MIN_PLACES_ZOOM = 11;
 
 const MAX_FIT_ZOOM = 18;
-const FIT_PADDING = 28;
+const FIT_PADDING = 20;
 const MAX_MERCATOR_LAT = 85.05;
 
 /** Web Mercator coordinates in [0, 1], from the north-west corner of the world. */

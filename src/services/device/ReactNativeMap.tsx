@@ -79,6 +79,8 @@ export function ReactNativeMap({
   const [initialRegion] = useState(() => toRegion(viewport, size));
   const [isReady, setIsReady] = useState(false);
   const appliedTargetRef = useRef(target);
+  // Android redraws a marker's bitmap in the new theme only when the marker is mounted again.
+  const colorScheme = useColorScheme();
 
   // Android drops a move that is requested before the map is ready.
   useEffect(() => {
@@ -106,7 +108,7 @@ export function ReactNativeMap({
       customMapStyle={GOOGLE_MAP_STYLE}>
       {route && <RouteLines route={route} />}
       {markers.map((marker, index) => (
-        <NativeMarker key={marker.key} marker={marker} zIndex={index} />
+        <NativeMarker key={`${colorScheme}:${marker.key}`} marker={marker} zIndex={index} />
       ))}
     </MapView>
   );
