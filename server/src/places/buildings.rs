@@ -1,6 +1,5 @@
 //! The building footprints in a circle.
 
-use geo::{Distance, Euclidean, MapCoords, Point, Polygon};
 use sqlx::PgPool;
 
 use super::{
@@ -8,7 +7,6 @@ use super::{
     model::Building,
     rings::{COARSE_DECIMAL_COUNT, convert_ring, decode_polygons},
 };
-use crate::projection::Projection;
 
 pub struct BuildingRow {
     id: String,
@@ -52,7 +50,7 @@ pub fn build_buildings(
         let polygons = decode_polygons(&row.outline)?;
         if let Some(outline) = polygons
             .first()
-            .filter(|outline| intersects_circle(outline, circle))
+            .filter(|outline| circle.intersects_polygon(outline))
         {
             let polygon = convert_ring(outline.exterior(), COARSE_DECIMAL_COUNT);
             buildings.push(Building {
@@ -63,10 +61,4 @@ pub fn build_buildings(
         }
     }
     Ok(buildings)
-}
-
-fn intersects_circle(outline: &Polygon, circle: Circle) -> bool {
-    let projection = Projection::new(Point::from(circle.center).0);
-    let projected = outline.map_coords(|vertex| projection.project(vertex));
-    Euclidean.distance(&Point::new(0.0, 0.0), &projected) <= circle.radius_m
 }

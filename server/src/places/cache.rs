@@ -17,7 +17,10 @@ use serde::Serialize;
 use super::circle::Circle;
 use crate::{config::HttpConfig, http::error::ApiError, language::Language};
 
-const GZIP_LEVEL: u32 = 6;
+/// A user waits for the near places, so time matters most. For a larger body, size does.
+const FAST_GZIP_MAX_BYTES: usize = 1 << 20;
+const FAST_GZIP_LEVEL: u32 = 2;
+const COMPACT_GZIP_LEVEL: u32 = 6;
 /// An entry's key and bookkeeping, so that empty responses count against the bound too.
 const ENTRY_OVERHEAD_BYTES: usize = 512;
 
@@ -74,8 +77,14 @@ pub struct GzipJson(Bytes);
 
 impl GzipJson {
     pub fn encode(value: &impl Serialize) -> io::Result<Self> {
-        let mut encoder = GzEncoder::new(Vec::new(), Compression::new(GZIP_LEVEL));
-        encoder.write_all(&serde_json::to_vec(value)?)?;
+        let json = serde_json::to_vec(value)?;
+        let level = if json.len() <= FAST_GZIP_MAX_BYTES {
+            FAST_GZIP_LEVEL
+        } else {
+            COMPACT_GZIP_LEVEL
+        };
+        let mut encoder = GzEncoder::new(Vec::new(), Compression::new(level));
+        encoder.write_all(&json)?;
         // A boxed slice has no spare capacity, which the cache would not weigh.
         Ok(Self(encoder.finish()?.into_boxed_slice().into()))
     }

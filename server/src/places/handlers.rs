@@ -169,11 +169,15 @@ async fn load_places(
     key: &CacheKey,
     language: &Language,
 ) -> Result<GzipJson, ApiError> {
-    let rows = landmarks::fetch_rows(&state.pool, key.circle, language).await?;
-    let (state, language, has_pending_tiles) =
-        (state.clone(), language.clone(), key.has_pending_tiles);
+    let CacheKey {
+        circle,
+        has_pending_tiles,
+        ..
+    } = *key;
+    let rows = landmarks::fetch_rows(&state.pool, circle, language).await?;
+    let (state, language) = (state.clone(), language.clone());
     spawn_blocking(move || {
-        let places = landmarks::build_places(rows)?;
+        let places = landmarks::build_places(rows, circle)?;
         wikipedia::start_prefetch(state, client, &places, language);
         Ok(GzipJson::encode(&PlacesResponse {
             places,

@@ -1,6 +1,7 @@
 //! The places in a circle.
 
 use chrono::{DateTime, SubsecRound, Utc};
+use geo::Polygon;
 use serde::Deserialize;
 use sqlx::{PgPool, types::Json};
 
@@ -46,7 +47,8 @@ struct StoredSummary {
     summary: PlaceSummary,
 }
 
-/// Fetches the places that intersect the circle, with one query and so from one snapshot.
+/// Fetches the places in the circle's bounding box, with one query and so from one snapshot.
+/// `ST_DWithin` on geography would double the query's time.
 pub async fn fetch_rows(
     pool: &PgPool,
     circle: Circle,
@@ -55,7 +57,7 @@ pub async fn fetch_rows(
     let [specific_name_key, name_key] = language.list_name_keys();
     sqlx::query_as!(
         PlaceRow,
-        r#"SELECT id, name, coalesce(names ->> $4, names ->> $5) AS translated_name,
+        r#"SELECT id, name, coalesce(names ->> $2, names ->> $3) AS translated_name,
                   category AS "category: _", feature_type, kind AS "kind: _",
                   lat, lon, feature_lat, feature_lon, ST_AsBinary(geometry) AS "geometry!",
                   height_m::real, estimated_height_m::real, estimated_width_m::real,
@@ -63,12 +65,10 @@ pub async fn fetch_rows(
                   (SELECT json_agg(json_build_object(
                        'title', title, 'text', summary, 'provider', provider, 'url', url,
                        'license', license, 'licenseUrl', license_url, 'language', language))
-                   FROM select_source_records(id, $6)) AS "summaries: _"
+                   FROM select_source_records(id, $4)) AS "summaries: _"
            FROM places
-           WHERE ST_DWithin(geometry, ST_Point($1, $2)::geography, $3, false)"#,
-        circle.center.lon,
-        circle.center.lat,
-        circle.radius_m,
+           WHERE geometry && ST_GeogFromText($1)"#,
+        circle.format_enclosing_polygon(),
         specific_name_key,
         name_key,
         language.code,
@@ -77,15 +77,28 @@ pub async fn fetch_rows(
     .await
 }
 
-/// Builds the places, the most notable first.
-pub fn build_places(mut rows: Vec<PlaceRow>) -> Result<Vec<Place>, sqlx::Error> {
+/// Keeps the rows that intersect the circle, the most notable first.
+pub fn build_places(mut rows: Vec<PlaceRow>, circle: Circle) -> Result<Vec<Place>, sqlx::Error> {
     rows.sort_unstable_by(|left, right| {
         (right.notability, &left.id).cmp(&(left.notability, &right.id))
     });
-    rows.into_iter().map(build_place).collect()
+    let mut places = Vec::with_capacity(rows.len());
+    for row in rows {
+        let polygons = decode_polygons(&row.geometry)?;
+        if circle.contains_point(Coordinate {
+            lat: row.lat,
+            lon: row.lon,
+        }) || polygons
+            .iter()
+            .any(|polygon| circle.intersects_polygon(polygon))
+        {
+            places.push(build_place(row, &polygons));
+        }
+    }
+    Ok(places)
 }
 
-fn build_place(mut row: PlaceRow) -> Result<Place, sqlx::Error> {
+fn build_place(mut row: PlaceRow, polygons: &[Polygon]) -> Place {
     let mut stored = row
         .summaries
         .take()
@@ -99,10 +112,7 @@ fn build_place(mut row: PlaceRow) -> Result<Place, sqlx::Error> {
         row.name.clone_from(&best.title);
     }
     let (summary, source_ids) = select_summary(&row, stored);
-    let rings: Vec<Vec<LatLon>> = decode_polygons(&row.geometry)?
-        .iter()
-        .flat_map(convert_polygon)
-        .collect();
+    let rings: Vec<Vec<LatLon>> = polygons.iter().flat_map(convert_polygon).collect();
     let (name, local_name) = match row.translated_name {
         Some(translated_name) if translated_name != row.name => (translated_name, Some(row.name)),
         _ => (row.name, None),
@@ -114,7 +124,7 @@ fn build_place(mut row: PlaceRow) -> Result<Place, sqlx::Error> {
         },
         FINE_DECIMAL_COUNT,
     );
-    Ok(Place {
+    Place {
         id: row.id,
         name,
         local_name,
@@ -139,7 +149,7 @@ fn build_place(mut row: PlaceRow) -> Result<Place, sqlx::Error> {
         summary,
         source_ids,
         fetched_at: row.fetched_at.trunc_subsecs(0),
-    })
+    }
 }
 
 /// Returns the best source's summary, and the ids of all sources in priority order.

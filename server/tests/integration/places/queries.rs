@@ -128,6 +128,24 @@ async fn places_on_both_sides_of_the_antimeridian_are_listed() {
 }
 
 #[tokio::test]
+async fn place_is_listed_around_a_pole_and_at_the_origin_of_the_coordinates() {
+    for (place_lat, center_lat) in [(89.999, 90.0), (-89.999, -89.9995), (0.0, 0.002)] {
+        let town = Map::at(place_lat, 0.0)
+            .node((0, 0), "historic=monument,name=Marker")
+            .serve()
+            .await;
+
+        let body = town
+            .app
+            .get(&format!("/places?lat={center_lat}&lon=0&radius=6000"))
+            .await
+            .expect_ok();
+
+        assert_eq!(body["places"][0]["name"], "Marker", "{center_lat}");
+    }
+}
+
+#[tokio::test]
 async fn lists_the_buildings_that_intersect_the_circle() {
     let town = Map::new()
         .rectangle((290, 0), (330, 20), "building=yes,height=12")
