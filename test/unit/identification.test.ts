@@ -204,12 +204,20 @@ describe('occlusion', () => {
 describe('apparent size', () => {
   test('a lighthouse without a mapped height at 2 km outranks the park that the user is in', () => {
     const size = {estimatedHeightM: 25, estimatedWidthM: 8};
-    const lighthouse = buildStatue('lighthouse', 0, 2000, {category: 'lighthouse', ...size});
+    const lighthouse = buildStatue('lighthouse', 0, 2000, {
+      category: 'lighthouse',
+      featureType: 'Lighthouse',
+      ...size,
+    });
     expect(rankNames({places: [LARGE_PARK, lighthouse]})).toEqual(['lighthouse', 'park']);
   });
 
   test('a fort across a harbour at 1 km outranks the quay, and a statue beside the fort', () => {
-    const fort = buildSolid('fort', buildBoundsAhead(1000, 40), {category: 'fort', kind: 'area'});
+    const fort = buildSolid('fort', buildBoundsAhead(1000, 40), {
+      category: 'fort',
+      featureType: 'Fort',
+      kind: 'area',
+    });
     const places = [SQUARE, fort, buildStatue('statue', 0, 900)];
     expect(rankNames({places})).toEqual(['fort', 'square', 'statue']);
   });
@@ -243,7 +251,10 @@ describe('pitch', () => {
   });
 
   test('a fort on a hill, far above its height over flat ground, outranks the containing square', () => {
-    const fort = buildSolid('fort', buildBoundsAhead(300, 40), {category: 'fort'});
+    const fort = buildSolid('fort', buildBoundsAhead(300, 40), {
+      category: 'fort',
+      featureType: 'Fort',
+    });
     expect(rankNames({places: [SQUARE, fort], pitchDeg: 18})).toEqual(['fort', 'square']);
   });
 
@@ -300,7 +311,7 @@ describe('containing areas', () => {
     expect(rankNames({places: [LARGE_PARK, bust]})).toEqual(['bust', 'park']);
   });
 
-  test('a feature outside the area and beyond the compass tolerance ranks below the area', () => {
+  test('a feature outside the area and beside the aim ranks below the area', () => {
     const statue = buildStatue('statue', 18, 70);
     expect(rankNames({places: [SQUARE, statue]})).toEqual(['square', 'statue']);
   });
@@ -325,6 +336,12 @@ describe('containing areas', () => {
     expect(listAreaNames(buildTestScene({places: [SQUARE], position, previousAreas}))).toEqual(
       expectedNames,
     );
+  });
+
+  test('a square within the position error answers when nothing else does, without containing the user', () => {
+    expect(rankNames({places: [SQUARE], position: buildCoordinate(0, 54), headingDeg: 0})).toEqual([
+      'square',
+    ]);
   });
 
   test('containment does not start outside the edge', () => {

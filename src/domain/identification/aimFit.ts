@@ -1,4 +1,3 @@
-import type {PlaceCategory} from '../../models/place';
 import type {PoseSample} from '../../models/pose';
 import {normalizeOffsetDeg, RADIANS_PER_DEGREE} from '../geo/sphere';
 import {computeSectorOffsetDeg} from './outline';
@@ -10,13 +9,16 @@ const MIN_HEADING_TOLERANCE_DEG = 8;
 /** One standard deviation of the sensor and the hand together. */
 const PITCH_ERROR_DEG = 2;
 
-/** Three times the width of the full moon: a statue at 150 m, a town house at 500 m. */
+/** Three times the width of the full moon: a statue at 150 m, a church at 700 m. */
 const MIN_APPARENT_SIZE_DEG = 1.5;
 /** Built to be seen from afar, these stand out at a smaller size. */
-const MIN_APPARENT_SIZE_BY_CATEGORY_DEG: Partial<Record<PlaceCategory, number>> = {
-  lighthouse: 0.3,
-  fort: 0.75,
-};
+const MIN_APPARENT_SIZE_BY_TYPE_DEG = new Map([
+  ['Lighthouse', 0.3],
+  ['Fort', 0.75],
+  ['Castle', 0.75],
+]);
+/** Seven of eight headings fall within this many standard deviations of the true one. */
+const MAX_RETICLE_DEVIATIONS = 1.5;
 /** A peak's height above the user is unknown, but it is above the horizon. */
 const MIN_PEAK_PITCH_DEG = 3;
 
@@ -35,6 +37,11 @@ export function getHeadingToleranceDeg({headingAccuracyDeg}: Aim): number {
   return Math.max(MIN_HEADING_TOLERANCE_DEG, headingAccuracyDeg);
 }
 
+/** Returns one standard deviation of the compass, whose tolerance is taken as two. */
+function getHeadingErrorDeg(aim: Aim): number {
+  return getHeadingToleranceDeg(aim) / 2;
+}
+
 /** A viewpoint from which nothing of `target` shows contributes 0. */
 function averageOverViewpoints(
   {regions}: Target,
@@ -49,27 +56,30 @@ function computeApparentSizeDeg({widthDeg, bottomDeg, topDeg}: VisibleRegion): n
   return (topDeg - bottomDeg) ** 0.75 * widthDeg ** 0.25;
 }
 
+function getMinApparentSizeDeg({place}: Target): number {
+  return MIN_APPARENT_SIZE_BY_TYPE_DEG.get(place.featureType) ?? MIN_APPARENT_SIZE_DEG;
+}
+
 export function isLargeEnough(target: Target, scene: Scene): boolean {
-  const minSizeDeg =
-    MIN_APPARENT_SIZE_BY_CATEGORY_DEG[target.place.category] ?? MIN_APPARENT_SIZE_DEG;
-  return averageOverViewpoints(target, scene, computeApparentSizeDeg) >= minSizeDeg;
+  return (
+    averageOverViewpoints(target, scene, computeApparentSizeDeg) >= getMinApparentSizeDeg(target)
+  );
 }
 
 /**
- * True when, from most viewpoints, a visible part lies within the compass's tolerance and the
- * camera does not point at what stands in front of that part.
+ * True when, from most viewpoints, a large enough part shows within the compass's error, and
+ * the camera does not point at what stands in front of that part.
  */
 export function isUnderReticle(target: Target, aim: Aim, scene: Scene): boolean {
   if (isPeak(target.place) && aim.pitchDeg < MIN_PEAK_PITCH_DEG) {
     return false;
   }
-  const viewpointShare = averageOverViewpoints(target, scene, region => {
-    const isAimedAtOccluder =
-      region.bottomDeg > 0 && aim.pitchDeg < region.bottomDeg - PITCH_ERROR_DEG;
-    const offsetDeg = computeSectorOffsetDeg(region, aim.headingDeg);
-    return offsetDeg <= getHeadingToleranceDeg(aim) && !isAimedAtOccluder ? 1 : 0;
-  });
-  return viewpointShare >= 0.5;
+  const isRegionUnderReticle = (region: VisibleRegion): boolean =>
+    computeApparentSizeDeg(region) >= getMinApparentSizeDeg(target) &&
+    computeSectorOffsetDeg(region, aim.headingDeg) <=
+      MAX_RETICLE_DEVIATIONS * getHeadingErrorDeg(aim) &&
+    (region.bottomDeg <= 0 || aim.pitchDeg >= region.bottomDeg - PITCH_ERROR_DEG);
+  return target.regions.filter(isRegionUnderReticle).length >= scene.viewpointCount / 2;
 }
 
 function computeGaussian(offsetDeg: number, deviationDeg: number): number {
@@ -83,10 +93,7 @@ function computeGaussian(offsetDeg: number, deviationDeg: number): number {
 export function computeAimLikelihood(target: Target, aim: Aim, scene: Scene): number {
   const distanceM = Math.max(target.distanceM, MIN_WEIGHTED_DISTANCE_M);
   const parallaxRad = (RESIDUAL_POSITION_ERROR * scene.position.accuracyM) / distanceM;
-  const headingErrorDeg = Math.hypot(
-    getHeadingToleranceDeg(aim) / 2,
-    parallaxRad / RADIANS_PER_DEGREE,
-  );
+  const headingErrorDeg = Math.hypot(getHeadingErrorDeg(aim), parallaxRad / RADIANS_PER_DEGREE);
   const likelihood = averageOverViewpoints(target, scene, region => {
     const heightDeg = region.topDeg - region.bottomDeg;
     const headingOffsetDeg = normalizeOffsetDeg(region.bearingDeg - aim.headingDeg);

@@ -2,8 +2,8 @@ import type {PositionSample} from '../../models/pose';
 import type {Outline} from './outline';
 import type {Target} from './target';
 
-const MIN_EXIT_MARGIN_M = 5;
-const MAX_EXIT_MARGIN_M = 15;
+const MIN_EDGE_MARGIN_M = 5;
+const MAX_EDGE_MARGIN_M = 15;
 
 /** The first ring is the largest outer one. */
 function computeAreaM2([ring]: Outline): number {
@@ -15,23 +15,24 @@ function computeAreaM2([ring]: Outline): number {
   return Math.abs(doubleAreaM2) / 2;
 }
 
-/**
- * Returns the areas that contain the user, smallest first. One of `previousAreas` stays until the
- * user is outside it by more than the position's error, so that its edge causes no flicker.
- */
-export function findContainingAreas(
-  targets: Target[],
-  {accuracyM}: PositionSample,
-  previousAreas: readonly Target[],
-): Target[] {
-  const exitMarginM = Math.min(Math.max(accuracyM, MIN_EXIT_MARGIN_M), MAX_EXIT_MARGIN_M);
+/** Returns the areas that contain the user or may do so, given the position's error; smallest first. */
+export function findPossibleAreas(targets: Target[], {accuracyM}: PositionSample): Target[] {
+  const marginM = Math.min(Math.max(accuracyM, MIN_EDGE_MARGIN_M), MAX_EDGE_MARGIN_M);
   return targets
     .filter(
       ({place, outline, distanceM}) =>
-        distanceM <= exitMarginM &&
-        place.kind === 'area' &&
-        outline.length > 0 &&
-        (distanceM === 0 || previousAreas.some(area => area.place.id === place.id)),
+        distanceM <= marginM && place.kind === 'area' && outline.length > 0,
     )
     .sort((first, second) => computeAreaM2(first.outline) - computeAreaM2(second.outline));
+}
+
+/** One of `previousAreas` stays for as long as it is possible, so that its edge causes no flicker. */
+export function selectContainingAreas(
+  possibleAreas: Target[],
+  previousAreas: readonly Target[],
+): Target[] {
+  return possibleAreas.filter(
+    ({place, distanceM}) =>
+      distanceM === 0 || previousAreas.some(area => area.place.id === place.id),
+  );
 }

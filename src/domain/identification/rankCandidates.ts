@@ -13,7 +13,7 @@ import {hasKnownHeight, isOpenGround, MAX_TARGET_DISTANCE_M, type Target} from '
 const DEFAULT_HALF_WIDTH_M = 10;
 const METRES_PER_SCORE_POINT = 100;
 /** Features at least this likely, relative to the likeliest, are left for the score to order. */
-const MIN_RELATIVE_LIKELIHOOD = 0.6;
+const MIN_RELATIVE_LIKELIHOOD = 0.5;
 /** Lower than this, the camera's axis meets the ground within about 10 m. */
 const MAX_GROUND_PITCH_DEG = -8;
 
@@ -59,10 +59,8 @@ function findAimPointInCone(target: Target, aim: Aim): AimPoint | null {
 }
 
 function isPointFeatureOfContainingArea({place, anchor}: Target, scene: Scene): boolean {
-  return (
-    place.kind === 'point' &&
-    scene.containingAreas.some(area => isInsideOutline(anchor, area.outline))
-  );
+  const area = scene.containingAreas[0];
+  return area !== undefined && place.kind === 'point' && isInsideOutline(anchor, area.outline);
 }
 
 function classifyTarget(target: Target, aim: Aim, scene: Scene): Tier {
@@ -78,7 +76,8 @@ function classifyTarget(target: Target, aim: Aim, scene: Scene): Tier {
   if (!isLargeEnough(target, scene)) {
     return Tier.Unseen;
   }
-  return scene.containingAreas.length === 0 || isUnderReticle(target, aim, scene)
+  const competesWithArea = scene.containingAreas.length > 0 || scene.adjacentAreas.length > 0;
+  return !competesWithArea || isUnderReticle(target, aim, scene)
     ? Tier.BestFittingFeature
     : Tier.PeripheralFeature;
 }
@@ -116,7 +115,7 @@ export function rankCandidates(scene: Scene, aim: Aim): Target[] {
   for (let index = 0; index < scene.targets.length; index++) {
     const target = scene.targets[index];
     const aimPoint = findAimPointInCone(target, aim);
-    if (aimPoint) {
+    if (aimPoint && !scene.adjacentAreas.includes(target)) {
       const {offsetDeg, distanceM} = aimPoint;
       const score = offsetDeg + distanceM / METRES_PER_SCORE_POINT;
       candidates.push({
@@ -132,7 +131,7 @@ export function rankCandidates(scene: Scene, aim: Aim): Target[] {
     demoteFeaturesBeyondGround(candidates);
   }
   demoteUnlikelyFeatures(candidates, aim, scene);
-  scene.containingAreas.forEach((target, sizeRank) =>
+  [...scene.containingAreas, ...scene.adjacentAreas].forEach((target, sizeRank) =>
     candidates.push({
       target,
       offsetDeg: 0,

@@ -3,8 +3,8 @@ import type {PositionSample} from '../../models/pose';
 import {createLocalFrame} from '../geo/localFrame';
 import {forEachInSteps, type SteppedTask} from '../steppedTask';
 import type {BuildingGrid} from './buildingGrid';
-import {findContainingAreas} from './containingAreas';
-import {createTarget, MAX_TARGET_DISTANCE_M, type Target} from './target';
+import {findPossibleAreas, selectContainingAreas} from './containingAreas';
+import {createTarget, isOpenGround, MAX_TARGET_DISTANCE_M, type Target} from './target';
 import {traceViewpoints} from './viewpoints';
 
 const PLACES_PER_STEP = 10;
@@ -15,7 +15,9 @@ export interface Scene {
   position: PositionSample;
   /** Smallest first. */
   containingAreas: Target[];
-  /** Every other place in range, nearest first. */
+  /** Squares and parks whose edge is within the position's error; they are also in `targets`. */
+  adjacentAreas: Target[];
+  /** Every place in range but `containingAreas`, nearest first. */
   targets: Target[];
   viewpointCount: number;
 }
@@ -46,9 +48,13 @@ export function* buildScene(
   );
 
   const [nearestBand, ...otherBands] = bands;
-  const containingAreas = findContainingAreas(nearestBand, position, previousAreas);
+  const possibleAreas = findPossibleAreas(nearestBand, position);
+  const containingAreas = selectContainingAreas(possibleAreas, previousAreas);
+  const adjacentAreas = possibleAreas.filter(
+    area => !containingAreas.includes(area) && isOpenGround(area.place),
+  );
   const targets = nearestBand
     .filter(target => !containingAreas.includes(target))
     .concat(...otherBands);
-  return {position, containingAreas, targets, viewpointCount: viewpoints.length};
+  return {position, containingAreas, adjacentAreas, targets, viewpointCount: viewpoints.length};
 }
