@@ -8,10 +8,13 @@ import type {PositionSample} from '../models/pose';
 import {useAppSelector} from '../redux/hooks';
 import {selectBuildings, selectPlaces} from '../redux/slices/placesSlice';
 import {selectPosition} from '../redux/slices/positionSlice';
+import {useIsScreenActive} from './useIsScreenActive';
 import {useSteppedResult} from './useSteppedResult';
 
 const MIN_POSITION_CHANGE_M = 1;
 const MIN_ACCURACY_CHANGE_M = 3;
+/** Farther from the user, a scene that is being replaced would give wrong answers meanwhile. */
+const MAX_SCENE_OFFSET_M = 100;
 
 interface SceneInput {
   position: PositionSample | null;
@@ -35,10 +38,17 @@ function* buildSceneIfLocated(
 
 /** Returns what surrounds the user, rebuilt when the position or the data changes. */
 export function useScene(): Scene | null {
-  const position = useAppSelector(selectPosition, isSamePosition);
+  const isActive = useIsScreenActive();
+  // Other screens also update the position, which must not rebuild a scene that nobody sees.
+  const position = useAppSelector(
+    selectPosition,
+    (first, second) => !isActive || isSamePosition(first, second),
+  );
   const places = useAppSelector(selectPlaces);
   const grid = useSteppedResult(useAppSelector(selectBuildings), buildBuildingGrid);
   const input = useMemo(() => ({position, places, grid}), [position, places, grid]);
   const scene = useSteppedResult<SceneInput, Scene | null>(input, buildSceneIfLocated);
-  return position && scene;
+  const isCurrent =
+    position && scene && computeDistanceM(position, scene.position) <= MAX_SCENE_OFFSET_M;
+  return isCurrent ? scene : null;
 }

@@ -24,6 +24,7 @@ import {useScene} from '../hooks/useScene';
 import type {PlaceSelection} from '../models/place';
 import {useAppSelector} from '../redux/hooks';
 import {selectLacksCameraOrLocation} from '../redux/selectors/selectLacksCameraOrLocation';
+import {selectHeadingCorrectionDeg} from '../redux/slices/headingCorrectionSlice';
 
 export function CameraScreen(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -36,6 +37,7 @@ export function CameraScreen(): ReactElement {
   const tracking = useCameraOrientation(!useAppSelector(selectLacksCameraOrLocation));
   const status = useCameraStatus(scene, tracking.headingAccuracyDeg);
   const identification = useIdentification(scene, tracking, setSelection);
+  const correctionDeg = useAppSelector(selectHeadingCorrectionDeg);
   const canAim = status !== 'permission' && status !== 'calibration';
   const containingArea = scene?.containingAreas[0];
 
@@ -71,8 +73,8 @@ export function CameraScreen(): ReactElement {
         {status === 'calibration' && <CalibrationPrompt />}
       </View>
       <View style={[styles.bar, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}>
-        {canAim && <HeadingCorrectionReset />}
-        {canAim && <ExplorerChip placeCount={scene?.targets.length ?? 0} />}
+        {canAim && correctionDeg !== 0 && <HeadingCorrectionReset correctionDeg={correctionDeg} />}
+        {canAim && correctionDeg === 0 && <ExplorerChip placeCount={scene?.targets.length ?? 0} />}
         <CameraMenu />
         <MapAttribution color="textInverse" />
       </View>

@@ -205,7 +205,7 @@ describe('status', () => {
     },
     {text: FIGURE_EIGHT_TEXT, device: {headingAccuracyDeg: 45}},
     {text: 'Offline — no cached places here', device: {isOnline: false}},
-    {text: 'Weak GPS signal — names may be off', device: {accuracyM: 60}},
+    {text: 'Weak GPS — names may be off', device: {accuracyM: 60}},
   ];
 
   test.each(CONDITIONS)('"$text" shows alone above every lesser condition', async condition => {
@@ -242,6 +242,16 @@ describe('permissions', () => {
     await pressButton('Nearby');
     expect(await screen.findByText("Mariners' Column")).toBeOnTheScreen();
   });
+});
+
+test('the labels catch up with a walk that happened on another screen', async () => {
+  const app = await renderFacingMemorial();
+  await pressButton('Nearby');
+  await app.updateDevice(createViewpoint(-400, -150, 0));
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(listLabels()).toContain('Harbour Memorial, 50 m'));
 });
 
 test('the sensors stop while Settings covers the camera', async () => {

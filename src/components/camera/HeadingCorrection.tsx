@@ -8,11 +8,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {palette} from '../../assets/theme/tokens';
 import {RADIANS_PER_DEGREE} from '../../domain/geo/sphere';
 import {useViewport} from '../../hooks/useViewport';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {
-  headingCorrected,
-  selectHeadingCorrectionDeg,
-} from '../../redux/slices/headingCorrectionSlice';
+import {useAppDispatch} from '../../redux/hooks';
+import {headingCorrected} from '../../redux/slices/headingCorrectionSlice';
 import {CameraPill} from './CameraPill';
 
 const MAX_CORRECTION_DEG = 45;
@@ -54,13 +51,9 @@ export function HeadingDragArea({
   );
 }
 
-export function HeadingCorrectionReset(): ReactElement | null {
+export function HeadingCorrectionReset({correctionDeg}: {correctionDeg: number}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const correctionDeg = useAppSelector(selectHeadingCorrectionDeg);
-  if (correctionDeg === 0) {
-    return null;
-  }
   return (
     <CameraPill
       text={t('camera.headingCorrection.summary', {degrees: Math.abs(correctionDeg)})}

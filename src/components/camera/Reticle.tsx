@@ -12,7 +12,7 @@ import {Touchable} from '../common/Touchable';
 import {CameraPill} from './CameraPill';
 
 const SIZE = 88;
-const HINT_HEIGHT = 44;
+const HINT_HEIGHT = 52;
 /** A shorter screen needs the hint's space for labels. */
 const MIN_HINT_SCREEN_HEIGHT = 640;
 const TRANSITION = {duration: 160};

@@ -30,7 +30,7 @@ export function Viewfinder({
   const aimedTarget = useAimedTarget(isPaused ? null : scene, tracking);
   const fadeStyle = useAnimatedStyle(() => ({opacity: withTiming(isPaused ? 0 : 1)}));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+    <Animated.View aria-hidden={isPaused} style={[StyleSheet.absoluteFill, fadeStyle]}>
       <HeadingDragArea correctionDeg={tracking.headingCorrectionDeg} />
       {scene && (
         <LabelLayer

@@ -4,7 +4,7 @@ import type {Viewport} from '../pose/projection';
 import {isAnchorInView, type LabelAnchor, projectAnchor} from './labelAnchor';
 
 const PLATE_GAP = 6;
-const MIN_LEADER_LENGTH = 12;
+const MIN_LEADER_LENGTH = 8;
 const EDGE_MARGIN = 8;
 /** Leaves room for the arrow beside a pinned label. */
 const PINNED_EDGE_MARGIN = 32;

@@ -13,7 +13,7 @@ export const camera = {
   history: 'History',
   settings: 'Settings',
   noPlaces: 'No named places within 3 km',
-  weakGps: 'Weak GPS signal — names may be off',
+  weakGps: 'Weak GPS — names may be off',
   noHeading: 'No compass reading yet. Nearby lists the places around you.',
   noCandidate: {
     left: 'No landmark this way.\n{{name}} is {{distance}} to your left.',
