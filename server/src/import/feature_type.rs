@@ -75,6 +75,7 @@ pub const ARCH: FeatureType = solid("Arch", Monument, 15.0, 15.0);
 pub const STATUE: FeatureType = solid("Statue", Monument, 5.0, 2.0);
 pub const SCULPTURE: FeatureType = solid("Sculpture", Monument, 4.0, 3.0);
 pub const BUST: FeatureType = solid("Bust", Monument, 3.0, 1.0);
+pub const WAYSIDE_SHRINE: FeatureType = solid("Wayside shrine", Monument, 3.0, 2.0);
 pub const TOMB: FeatureType = solid("Tomb", Monument, 3.0, 4.0);
 
 pub const SQUARE: FeatureType = ground("Square", Square, 50.0);

@@ -18,8 +18,10 @@ use crate::projection::Projection;
 
 /// A statue nearer to the outline than this stands on the facade.
 const MIN_INDOOR_DEPTH_M: f64 = 5.0;
-/// A node in a larger building is one of its tenants.
-const MAX_ADOPTED_AREA_M2: f64 = 10_000.0;
+/// A notable node in a larger building is one of its tenants.
+const MAX_NOTABLE_HOST_AREA_M2: f64 = 10_000.0;
+/// Any other node is a tenant in a building that is this many times wider than its type.
+const MAX_HOST_WIDTH_RATIO: f64 = 2.0;
 /// An unnamed structure is a landmark from this height, if it is also slender.
 const MIN_SPIRE_HEIGHT_M: f64 = 80.0;
 const MIN_SPIRE_SLENDERNESS: f64 = 7.0;
@@ -51,11 +53,10 @@ pub fn resolve_hosted_nodes(landmarks: &mut Vec<Landmark>, buildings: &[Building
         );
         let most_notable_index = indexes
             .into_iter()
-            .filter(|&index| can_adopt_outline(&landmarks[index]))
+            .filter(|&index| can_adopt_outline(&landmarks[index], outline.unsigned_area()))
             .max_by_key(|&index| (landmarks[index].compute_notability(), landmarks[index].id));
         if let Some(index) = most_notable_index
             && !landmark_outline_ids.contains(&building.id)
-            && outline.unsigned_area() <= MAX_ADOPTED_AREA_M2
         {
             let landmark = &mut landmarks[index];
             if landmark.feature_type == types::ATTRACTION {
@@ -205,14 +206,20 @@ fn is_indoors(landmark: &Landmark, building: &Building, projected_outline: &Poly
             .all(|ring| Euclidean.distance(&point, ring) > MIN_INDOOR_DEPTH_M)
 }
 
-fn can_adopt_outline(landmark: &Landmark) -> bool {
+fn can_adopt_outline(landmark: &Landmark, outline_area_m2: f64) -> bool {
     let feature_type = landmark.feature_type;
+    let is_notable = classify::is_notable(&landmark.tags);
     let is_structure = matches!(
         feature_type.category,
         PlaceCategory::Building | PlaceCategory::Fort | PlaceCategory::Lighthouse
     ) || [types::TOWER, types::WINDMILL, types::MONUMENT]
-        .contains(&feature_type);
-    let is_notable_attraction =
-        feature_type == types::ATTRACTION && classify::is_notable(&landmark.tags);
-    (is_structure && feature_type.form == Form::Solid) || is_notable_attraction
+        .contains(&feature_type)
+        || (feature_type == types::ATTRACTION && is_notable);
+    let max_area_m2 = if is_notable && feature_type.category != PlaceCategory::Monument {
+        MAX_NOTABLE_HOST_AREA_M2
+    } else {
+        (feature_type.typical_width_m * MAX_HOST_WIDTH_RATIO).powi(2)
+    };
+    let is_tenant = landmark.tags.has("level") || outline_area_m2 > max_area_m2;
+    is_structure && feature_type.form == Form::Solid && !is_tenant
 }

@@ -42,13 +42,8 @@ fn match_rules(tags: &Tags, rules: &[Rule]) -> Option<FeatureType> {
 fn is_excluded(tags: &Tags) -> bool {
     let is_entrance = tags.has("entrance") && !tags.has("historic");
     let is_office_wing = tags.has("building:part") && tags.has("office");
-    let is_radio_mast = tags.has_value("tower:type", &["communication"])
-        && !is_notable(tags)
-        && !tags.has("tourism")
-        && !tags.has("building");
     is_entrance
         || is_office_wing
-        || is_radio_mast
         || EXCLUSIONS
             .iter()
             .any(|(key, values)| tags.has_value(key, values))
@@ -84,8 +79,14 @@ fn classify_ground(tags: &Tags) -> Option<FeatureType> {
 }
 
 fn classify_place_of_worship(tags: &Tags) -> Option<FeatureType> {
+    let is_niche = tags.has_value("historic", &["wayside_shrine"]) && !tags.has("building");
+    let feature_type = if is_niche {
+        types::WAYSIDE_SHRINE
+    } else {
+        match_rules(tags, WORSHIP_RULES).unwrap_or(types::PLACE_OF_WORSHIP)
+    };
     tags.has_value("amenity", &["place_of_worship"])
-        .then(|| match_rules(tags, WORSHIP_RULES).unwrap_or(types::PLACE_OF_WORSHIP))
+        .then_some(feature_type)
 }
 
 fn classify_building(tags: &Tags) -> Option<FeatureType> {

@@ -156,7 +156,7 @@ pub const NOTABLE_ONLY_RULES: &[Rule] = &[
     (
         "historic",
         &["wayside_shrine", "wayside_cross"],
-        types::MONUMENT,
+        types::WAYSIDE_SHRINE,
     ),
 ];
 

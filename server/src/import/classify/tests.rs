@@ -29,6 +29,10 @@ fn classifies_the_common_landmarks() {
         ("amenity=place_of_worship,building=cathedral", "Cathedral"),
         ("amenity=place_of_worship,religion=muslim", "Mosque"),
         ("building=chapel;church", "Chapel"),
+        (
+            "amenity=place_of_worship,historic=wayside_shrine",
+            "Wayside shrine",
+        ),
         ("man_made=pier,highway=pedestrian,area=yes", "Pier"),
     ]);
 }

@@ -144,6 +144,21 @@ async fn a_church_node_takes_the_outline_of_its_unnamed_building() {
 }
 
 #[tokio::test]
+async fn a_tenant_does_not_take_the_outline_of_its_building() {
+    let app = Extract::new()
+        .node(1, (0, 0), CHURCH)
+        .square(2, (0, 0), 90, "building=yes")
+        .node(3, (200, 0), "tourism=museum,level=1,name=Stamps")
+        .square(4, (200, 0), 20, "building=yes")
+        .serve()
+        .await;
+
+    let places = list_places(&app).await;
+
+    assert!(places[0]["polygon"].is_null() && places[1]["polygon"].is_null());
+}
+
+#[tokio::test]
 async fn a_building_relation_takes_its_outline() {
     let app = Extract::new()
         .square(1, (0, 0), 20, "building=yes")
