@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {type GuidanceSession, IDLE_SESSION, isTracking} from '../domain/guidance/guidanceSession';
 import type {Place} from '../models/place';
@@ -7,18 +6,14 @@ import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {selectGuidanceSession} from '../redux/slices/guidanceSlice';
 import {useKeepAwake} from './useKeepAwake';
 
-/**
- * Guides to `place` for as long as the calling screen is mounted, visible or not. `onCancelled`
- * follows a Stop on the notification, once the screen is on top.
- */
-export function useGuidanceSession(place: Place, onCancelled: () => void): GuidanceSession {
+/** Guides to `place` for as long as the calling screen is mounted, visible or not. */
+export function useGuidanceSession(place: Place): GuidanceSession {
   const dispatch = useAppDispatch();
   // Until then the store holds the end of the previous session.
   const [hasStarted, setHasStarted] = useState(false);
   const session = useAppSelector(state =>
     hasStarted ? selectGuidanceSession(state) : IDLE_SESSION,
   );
-  const isFocused = useIsFocused();
   useKeepAwake(isTracking(session));
 
   useEffect(() => {
@@ -26,12 +21,6 @@ export function useGuidanceSession(place: Place, onCancelled: () => void): Guida
     setHasStarted(true);
     return () => dispatch(stopGuidance());
   }, [dispatch, place]);
-
-  useEffect(() => {
-    if (session.state === 'cancelled' && isFocused) {
-      onCancelled();
-    }
-  }, [isFocused, onCancelled, session.state]);
 
   return session;
 }

@@ -21,7 +21,8 @@ export type RootStackParams = {
   Source: {title: string; url: string; storedSource?: BestSource};
   Unlock: {intent?: ExplorerIntent};
   Guidance: {place: Place};
-  Narration: {place: Place};
+  /** `keepsPlayback` shows the current story as it is, playing or not. */
+  Narration: {place: Place; keepsPlayback?: boolean};
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -5,13 +5,15 @@ import {ActiveGuidance} from '../components/guidance/ActiveGuidance';
 import {Arrival} from '../components/guidance/Arrival';
 import {Failure} from '../components/guidance/Failure';
 import {isTracking} from '../domain/guidance/guidanceSession';
+import {useGoBackWhen} from '../hooks/useGoBackWhen';
 import {useGuidanceSession} from '../hooks/useGuidanceSession';
 import {usePositionWatch} from '../hooks/usePositionWatch';
 import type {ScreenProps} from '../navigation/routes';
 
 export function GuidanceScreen({navigation, route}: ScreenProps<'Guidance'>): ReactElement {
   const {place} = route.params;
-  const session = useGuidanceSession(place, navigation.goBack);
+  const session = useGuidanceSession(place);
+  useGoBackWhen(session.state === 'cancelled');
   usePositionWatch(session.state !== 'arrived');
 
   return (

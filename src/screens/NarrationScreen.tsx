@@ -1,5 +1,5 @@
 import VolumeOff from 'lucide-react-native/icons/volume-off';
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {SCREEN_MARGIN, spacing} from '../assets/theme/tokens';
@@ -10,6 +10,7 @@ import {PlayerControls} from '../components/narration/PlayerControls';
 import {Transcript} from '../components/narration/Transcript';
 import {TranscriptSkeleton} from '../components/narration/TranscriptSkeleton';
 import {SourceLine} from '../components/place/SourceLine';
+import {useGoBackWhen} from '../hooks/useGoBackWhen';
 import type {ScreenProps} from '../navigation/routes';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {
@@ -22,18 +23,23 @@ import {
 const MIN_SPACIOUS_HEIGHT = 760;
 
 export function NarrationScreen({route}: ScreenProps<'Narration'>): ReactElement {
-  const {place} = route.params;
+  const {place, keepsPlayback} = route.params;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectNarrationStatus);
   const content = useAppSelector(state => selectNarrationContent(state, place.id));
   const {height, fontScale} = useWindowDimensions();
+  const [hasOpened, setHasOpened] = useState(false);
   const hasFailed = status === 'failed' || status === 'voiceUnavailable';
   const isCompact = height / fontScale < MIN_SPACIOUS_HEIGHT || hasFailed;
 
   useEffect(() => {
-    dispatch(narrationOpened(place));
-  }, [dispatch, place]);
+    if (!keepsPlayback) {
+      dispatch(narrationOpened(place));
+    }
+    setHasOpened(true);
+  }, [dispatch, keepsPlayback, place]);
+  useGoBackWhen(hasOpened && status === 'idle');
 
   return (
     <Screen>

@@ -9,6 +9,7 @@ import {replayWalk, summarizeWalks} from '../support/replayWalk';
 import {createSeededRandom} from '../support/seededRandom';
 
 const ROUTE_COUNT = 200;
+const REPLAY_TIMEOUT_MS = 600_000;
 const SEED = Number(process.env.REPLAY_SEED ?? 1);
 
 /** Takes the cases of the extracts in turn, in file order. */
@@ -36,7 +37,7 @@ describeWithReferenceData('noisy walks along 200 real routes', () => {
     const random = createSeededRandom(SEED);
     summary = summarizeWalks((await fetchRoutes()).map(route => replayWalk(route, random)));
     console.log(JSON.stringify(summary));
-  });
+  }, REPLAY_TIMEOUT_MS);
 
   test('every route is replayed', () => {
     expect(summary.walkCount).toBe(ROUTE_COUNT);

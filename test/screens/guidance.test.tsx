@@ -93,7 +93,11 @@ describe('narration', () => {
     await pressPlaceAction('Fort Halcyon', 'Listen');
     await screen.findByRole('button', {name: 'Pause'});
     const {speech} = app.services;
-    return {speech, endUtterance: outcome => act(async () => speech.endUtterance(outcome))};
+    return {
+      services: app.services,
+      speech,
+      endUtterance: outcome => act(async () => speech.endUtterance(outcome)),
+    };
   }
 
   test('names the source and highlights the sentence that is being read', async () => {
@@ -125,6 +129,14 @@ describe('narration', () => {
     await pressButton('Open the audio tour of Fort Halcyon');
     expect(screen.getByTestId('current-sentence')).toBeOnTheScreen();
     expect(speech.utterances).toEqual([speech.current]);
+  });
+
+  test('Stop on the notification leaves the player', async () => {
+    const {services} = await startListening();
+    await pressButton('Pause');
+    const {controls} = services.backgroundSession.notifications.get('narration');
+    await act(async () => controls.find(({label}) => label === 'Stop').onPress());
+    expect(await screen.findByRole('button', {name: 'Listen'})).toBeOnTheScreen();
   });
 
   test('closing the mini player ends the story', async () => {

@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, useDerivedValue} from 'react-native-reanimated';
+import Animated, {clamp, useAnimatedStyle, useDerivedValue} from 'react-native-reanimated';
 import {palette, radii} from '../../assets/theme/tokens';
 import {computeDistanceM} from '../../domain/geo/sphere';
 import type {ActiveSession} from '../../domain/guidance/guidanceSession';
@@ -9,12 +9,13 @@ import {CAMERA_HEIGHT_M} from '../../domain/pose/orientation';
 import {projectToScreen} from '../../domain/pose/projection';
 import {useDistanceFormatter} from '../../hooks/useDistanceFormatter';
 import type {RouteCamera} from '../../hooks/useRouteCamera';
-import {LabelPlate, MAX_LABEL_WIDTH} from '../camera/LabelPlate';
+import {LabelPlate} from '../camera/LabelPlate';
 
 /** The leader line starts behind the middle of the plate, whatever the size of its text. */
 const POINTER_HEIGHT = 56;
 const PLATE_HEIGHT = 44;
 const DOT_SIZE = 9;
+const EDGE_MARGIN = 8;
 const MIN_ANCHOR_HEIGHT_M = 3;
 
 interface DestinationLabelProps {
@@ -28,6 +29,7 @@ export function DestinationLabel({session, camera, minY}: DestinationLabelProps)
   const {place, position, progress} = session;
   const {orientation, viewpoint, viewport} = camera;
   const formatDistance = useDistanceFormatter();
+  const [plateWidth, setPlateWidth] = useState(0);
   const {eastM, northM} = toTrackPoint(progress.track, place.featurePoint);
   const heightM = Math.max(place.heightM ?? place.estimatedHeightM ?? 0, MIN_ANCHOR_HEIGHT_M);
 
@@ -41,16 +43,21 @@ export function DestinationLabel({session, camera, minY}: DestinationLabelProps)
   });
   const pointerStyle = useAnimatedStyle(() => {
     const point = anchor.get();
-    return point && point.y > minY
+    return point && point.y - POINTER_HEIGHT >= minY
       ? {opacity: 1, transform: [{translateX: point.x}, {translateY: point.y}]}
       : {opacity: 0};
   });
   const plateStyle = useAnimatedStyle(() => {
     const point = anchor.get();
-    const top = point ? Math.max(point.y - POINTER_HEIGHT - PLATE_HEIGHT / 2, minY) : 0;
-    return point
-      ? {opacity: 1, transform: [{translateX: point.x}, {translateY: top}]}
-      : {opacity: 0};
+    if (!point) {
+      return {opacity: 0};
+    }
+    // The plate stays whole while its anchor is in view, and then slides out with it.
+    const marginX = plateWidth / 2 + EDGE_MARGIN;
+    const overshootX = point.x - clamp(point.x, 0, viewport.width);
+    const left = clamp(point.x, marginX, viewport.width - marginX) + overshootX - plateWidth / 2;
+    const top = Math.max(point.y - POINTER_HEIGHT - PLATE_HEIGHT / 2, minY);
+    return {opacity: 1, transform: [{translateX: left}, {translateY: top}]};
   });
 
   return (
@@ -59,7 +66,9 @@ export function DestinationLabel({session, camera, minY}: DestinationLabelProps)
         <View style={styles.line} />
         <View style={styles.dot} />
       </Animated.View>
-      <Animated.View testID="destination-label" style={[styles.plate, plateStyle]}>
+      <Animated.View
+        onLayout={({nativeEvent}) => setPlateWidth(nativeEvent.layout.width)}
+        style={[styles.plate, plateStyle]}>
         <LabelPlate
           place={place}
           distance={formatDistance(computeDistanceM(position, place.featurePoint))}
@@ -71,13 +80,7 @@ export function DestinationLabel({session, camera, minY}: DestinationLabelProps)
 }
 
 const styles = StyleSheet.create({
-  plate: {
-    position: 'absolute',
-    left: -MAX_LABEL_WIDTH / 2,
-    top: 0,
-    width: MAX_LABEL_WIDTH,
-    alignItems: 'center',
-  },
+  plate: {position: 'absolute', left: 0, top: 0},
   pointer: {
     position: 'absolute',
     left: -DOT_SIZE / 2,

@@ -14,10 +14,10 @@ import type {RouteCamera} from '../../hooks/useRouteCamera';
 
 /** Each dot is a circle of this radius that a transform flattens, which needs no layout pass. */
 const BASE_RADIUS = 40;
-/** Below this a distant dot flickers between pixels. */
-const MIN_RADIUS = 1.75;
+/** From eye height a dot beyond 5 m is flatter than this, and soon too thin to see. */
+const MIN_ASPECT_RATIO = 0.33;
 
-const Dot = memo(function Dot({eastM, northM, camera}: LocalPoint & {camera: RouteCamera}) {
+const Dot = memo(({eastM, northM, camera}: LocalPoint & {camera: RouteCamera}) => {
   const {orientation, viewpoint, viewport} = camera;
   const projectionStyle = useAnimatedStyle(() => {
     const currentOrientation = orientation.get();
@@ -33,7 +33,10 @@ const Dot = memo(function Dot({eastM, northM, camera}: LocalPoint & {camera: Rou
         {translateY: ellipse.y},
         {rotate: `${ellipse.rotationRad.toFixed(3)}rad`},
         {scaleX: ellipse.majorRadius / BASE_RADIUS},
-        {scaleY: Math.max(ellipse.minorRadius, MIN_RADIUS) / BASE_RADIUS},
+        {
+          scaleY:
+            Math.max(ellipse.minorRadius, MIN_ASPECT_RATIO * ellipse.majorRadius) / BASE_RADIUS,
+        },
       ],
     };
   });
@@ -45,10 +48,13 @@ interface GroundDotsProps {
   camera: RouteCamera;
 }
 
+/** Draws the far dots first, so that the near ones overlap them. */
 export function GroundDots({progress, camera}: GroundDotsProps): ReactElement[] {
-  return listGroundDots(progress).map(({index, eastM, northM}) => (
-    <Dot key={index} eastM={eastM} northM={northM} camera={camera} />
-  ));
+  return listGroundDots(progress)
+    .reverse()
+    .map(({index, eastM, northM}) => (
+      <Dot key={index} eastM={eastM} northM={northM} camera={camera} />
+    ));
 }
 
 const styles = StyleSheet.create({

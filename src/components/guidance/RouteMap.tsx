@@ -42,14 +42,23 @@ interface RouteMapProps {
 
 export function RouteMap({session, orientation, isEnlarged}: RouteMapProps): ReactElement {
   const {track, alongM} = session.progress;
-  const places = useAppSelector(selectPlaces);
+  const allPlaces = useAppSelector(selectPlaces);
+  // The coloured footprints of other landmarks would compete with the route.
+  const places = useMemo(
+    () => allPlaces.filter(({id, category}) => category === 'park' || id === session.place.id),
+    [allPlaces, session.place.id],
+  );
   const buildings = useAppSelector(selectBuildings);
   const headingDeg = useCoarseFacingDeg(orientation);
   const startM = Math.floor(alongM / REFRAME_STEP_M) * REFRAME_STEP_M;
-  const framing = useMemo(
-    () => ({points: sliceTrack(track, startM, isEnlarged ? startM + DETAIL_LENGTH_M : Infinity)}),
-    [isEnlarged, startM, track],
-  );
+  const rerouteStart = session.routeRequest?.from;
+  const framing = useMemo(() => {
+    const points = sliceTrack(track, startM, isEnlarged ? startM + DETAIL_LENGTH_M : Infinity);
+    if (rerouteStart) {
+      points.push([rerouteStart.lat, rerouteStart.lon]);
+    }
+    return {points};
+  }, [isEnlarged, rerouteStart, startM, track]);
   const route = useMemo(
     () => ({points: track.route.route, pathEndIndex: track.route.pathEndIndex}),
     [track],

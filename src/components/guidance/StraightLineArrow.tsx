@@ -8,17 +8,18 @@ import {computeBearingDeg, computeDistanceM} from '../../domain/geo/sphere';
 import {useDistanceFormatter} from '../../hooks/useDistanceFormatter';
 import {useFacingDirection} from '../../hooks/useFacingDirection';
 import {createThemedStyles} from '../../hooks/useTheme';
-import type {Coordinate} from '../../models/geo';
 import type {Place} from '../../models/place';
+import type {PositionSample} from '../../models/pose';
 import {CameraPill} from '../camera/CameraPill';
 import {LabelPlate} from '../camera/LabelPlate';
 import {DirectionArrow} from '../common/DirectionArrow';
 
 const DIRECTION_STEP_DEG = 1;
+const MAX_POSITION_AGE_MS = 10_000;
 const DIAL_HEIGHT_FRACTION = 0.17;
 
 interface StraightLineArrowProps {
-  position: Coordinate;
+  position: PositionSample;
   place: Place;
 }
 
@@ -29,6 +30,7 @@ export function StraightLineArrow({position, place}: StraightLineArrowProps): Re
   const formatDistance = useDistanceFormatter();
   const {facingDeg, sensor} = useFacingDirection(true, DIRECTION_STEP_DEG);
   const size = Math.round(useSafeAreaFrame().height * DIAL_HEIGHT_FRACTION);
+  const isPositionStale = Date.now() - position.at > MAX_POSITION_AGE_MS;
   const bearingDeg = computeBearingDeg(position, place.featurePoint);
   const distance = formatDistance(computeDistanceM(position, place.featurePoint));
 
@@ -46,7 +48,11 @@ export function StraightLineArrow({position, place}: StraightLineArrowProps): Re
       <View style={[styles.dial, {width: size, height: size}]}>
         <DirectionArrow bearingDeg={bearingDeg} facingDeg={facingDeg} size={size * 0.55} />
       </View>
-      <CameraPill text={t('guidance.straightLine')} />
+      <CameraPill
+        text={t(
+          isPositionStale ? 'guidance.straightLineFromLastPosition' : 'guidance.straightLine',
+        )}
+      />
     </View>
   );
 }

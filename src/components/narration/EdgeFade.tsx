@@ -11,7 +11,7 @@ export function EdgeFade({edge}: {edge: 'top' | 'bottom'}): ReactElement {
   const gradientId = useId();
   const opaqueY = edge === 'top' ? 0 : 1;
   return (
-    <View aria-hidden style={[styles.fade, {[edge]: 0}]}>
+    <View aria-hidden style={[styles.fade, styles[edge]]}>
       <Svg width="100%" height={FADE_HEIGHT}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1={opaqueY} x2="0" y2={1 - opaqueY}>
@@ -27,4 +27,6 @@ export function EdgeFade({edge}: {edge: 'top' | 'bottom'}): ReactElement {
 
 const styles = StyleSheet.create({
   fade: {position: 'absolute', left: 0, right: 0, pointerEvents: 'none'},
+  top: {top: 0},
+  bottom: {bottom: 0},
 });

@@ -37,7 +37,7 @@ export function MiniPlayer(): ReactElement | null {
       <View style={styles.row}>
         <Touchable
           accessibilityLabel={t('narration.open', {name: place.name})}
-          onPress={() => navigation.navigate('Narration', {place})}
+          onPress={() => navigation.navigate('Narration', {place, keepsPlayback: true})}
           style={styles.summary}>
           <CategoryBadge place={place} size={40} />
           <View style={styles.text}>

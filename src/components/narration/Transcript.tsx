@@ -33,12 +33,7 @@ interface ParagraphProps {
   onMeasure(sentences: Sentence[], layout: LayoutRectangle): void;
 }
 
-const Paragraph = memo(function Paragraph({
-  text,
-  sentences,
-  currentSentence,
-  onMeasure,
-}: ParagraphProps) {
+const Paragraph = memo(({text, sentences, currentSentence, onMeasure}: ParagraphProps) => {
   const {colors} = useTheme();
   const {startOffset} = sentences[0];
   const {endOffset} = sentences[sentences.length - 1];

@@ -49,6 +49,7 @@ export function updatePositionEstimate(
   return {
     ...measurement,
     ...interpolateCoordinate(estimate, sample, gain),
-    accuracyM: Math.sqrt((1 - gain) * variance),
+    // The errors of consecutive samples are correlated, so averaging at best halves them.
+    accuracyM: Math.max(Math.sqrt((1 - gain) * variance), sample.accuracyM / 2),
   };
 }

@@ -15,6 +15,8 @@ export const OFF_ROUTE_DISTANCE_M = 25;
 const MAX_REMAINING_AT_ARRIVAL_M = 40;
 /** Weighs a metre skipped along the route against a metre of offset from it. */
 const SKIP_WEIGHT = 0.4;
+/** A position further along than this is found by a search of the whole route. */
+const MAX_STEP_M = 60;
 const WALKING_SPEED_M_PER_S = 1.35;
 
 export interface RouteProgress {
@@ -40,7 +42,7 @@ function findCheapestMatch(
 }
 
 function findNearestMatch(track: RouteTrack, point: LocalPoint): TrackMatch {
-  return findCheapestMatch(projectOntoSegments(track, point, 0), ({offsetM}) => offsetM);
+  return findCheapestMatch(projectOntoSegments(track, point, 0, Infinity), ({offsetM}) => offsetM);
 }
 
 /**
@@ -52,7 +54,7 @@ export function advanceProgress(progress: RouteProgress, position: Coordinate): 
   const {track} = progress;
   const point = toTrackPoint(track, position);
   const forwardMatch = findCheapestMatch(
-    projectOntoSegments(track, point, progress.alongM),
+    projectOntoSegments(track, point, progress.alongM, progress.alongM + MAX_STEP_M),
     ({alongM, offsetM}) => Math.hypot(offsetM, SKIP_WEIGHT * (alongM - progress.alongM)),
   );
   if (forwardMatch.offsetM <= OFF_ROUTE_DISTANCE_M) {

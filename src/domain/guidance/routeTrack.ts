@@ -22,11 +22,15 @@ export interface Turn {
   alongM: number;
 }
 
+interface TrackVertex extends LocalPoint {
+  alongM: number;
+}
+
 /** A route in metres. Every `alongM` is a distance along it from its start. */
 export interface RouteTrack {
   route: Route;
   frame: LocalFrame;
-  vertices: (LocalPoint & {alongM: number})[];
+  vertices: TrackVertex[];
   lengthM: number;
   /** The mapped path spans these two; it includes a negligible gap at either end. */
   pathStartM: number;
@@ -103,24 +107,29 @@ export function getTrackCoordinate(track: RouteTrack, alongM: number): Coordinat
   return fromLocalPoint(track.frame, getTrackPoint(track, alongM));
 }
 
+function sliceVertices(track: RouteTrack, startM: number, endM: number): TrackVertex[] {
+  return [
+    {...getTrackPoint(track, startM), alongM: startM},
+    ...track.vertices.filter(({alongM}) => alongM > startM && alongM < endM),
+    {...getTrackPoint(track, endM), alongM: Math.min(endM, track.lengthM)},
+  ];
+}
+
 /** Returns the polyline between two distances along the track. */
 export function sliceTrack(track: RouteTrack, startM: number, endM: number): LatLon[] {
-  const vertexDistancesM = track.vertices.map(({alongM}) => alongM);
-  return [startM, ...vertexDistancesM.filter(alongM => alongM > startM && alongM < endM), endM]
-    .map(alongM => getTrackCoordinate(track, alongM))
+  return sliceVertices(track, startM, endM)
+    .map(vertex => fromLocalPoint(track.frame, vertex))
     .map(({lat, lon}) => [lat, lon]);
 }
 
-/** Returns the point nearest to `point` of each segment that lies at or beyond `startM`. */
+/** Returns the point nearest to `point` of each segment between two distances along the track. */
 export function projectOntoSegments(
   track: RouteTrack,
   point: LocalPoint,
   startM: number,
+  endM: number,
 ): TrackMatch[] {
-  const vertices = [
-    {...getTrackPoint(track, startM), alongM: startM},
-    ...track.vertices.filter(({alongM}) => alongM >= startM),
-  ];
+  const vertices = sliceVertices(track, startM, endM);
   return vertices.slice(1).map((endVertex, index) => {
     const start = subtractPoint(vertices[index], point);
     const nearest = findNearestSegmentPoint(start, subtractPoint(endVertex, point));

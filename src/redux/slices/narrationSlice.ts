@@ -49,11 +49,14 @@ export const narrationSlice = createSlice({
   name: 'narration',
   initialState,
   reducers: {
-    /** Opening the current place again keeps its position, unless it has been heard to the end. */
-    narrationOpened: (state, {payload: place}: PayloadAction<Place>) =>
-      state.place?.id === place.id && state.status !== 'finished'
-        ? state
-        : {...initialState, status: 'loading', place, rate: state.rate},
+    /** The current place plays on from its position, unless it has been heard to the end. */
+    narrationOpened(state, {payload: place}: PayloadAction<Place>) {
+      const isResumable =
+        state.place?.id === place.id && state.content && state.status !== 'finished';
+      return isResumable
+        ? {...state, status: 'playing'}
+        : {...initialState, status: 'loading', place, rate: state.rate};
+    },
     narrationLoaded(state, {payload: source}: PayloadAction<SourceRecord>) {
       state.content = {source, timeline: createTimeline(source.text, source.language)};
       state.status = 'playing';

@@ -122,6 +122,14 @@ describe('reading', () => {
     expect(speech.utterances).toHaveLength(1);
   });
 
+  test('opening the same place while it is paused resumes it', async () => {
+    const {speech, dispatch} = await startNarration();
+    speech.reachWord('built');
+    await dispatch(narrationPaused());
+    await dispatch(narrationOpened(PLACE));
+    expect(speech.current.text).toBe('built in 1672.');
+  });
+
   test('opening another place starts its story from the beginning', async () => {
     const {speech, dispatch, endUtterance} = await startNarration();
     await endUtterance();

@@ -12,6 +12,7 @@ export const guidance = {
   shrinkMap: 'Shrink the map',
   confirmArrival: 'I’m there',
   straightLine: 'Straight line, not a route',
+  straightLineFromLastPosition: 'Straight line from your last position',
   straightLineLabel:
     '{{name}} is {{distance}} to the {{direction}} in a straight line, not a route',
   status: {
