@@ -1,5 +1,5 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {getAnimatedStyle} from 'react-native-reanimated';
@@ -258,4 +258,17 @@ test('the sensors stop while Settings covers the camera', async () => {
   const app = await renderFacingMemorial();
   await pressButton('Settings');
   await waitFor(() => expect(app.device.activeSensors).toEqual([]));
+});
+
+test('guidance takes over the only camera view, and returns it', async () => {
+  const arrange = ({services}) => (services.camera.CameraView = () => <View testID="image" />);
+  const getImage = () => screen.getByTestId('image', {includeHiddenElements: true});
+  await renderFacingMemorial({}, {isExplorer: true, arrange});
+  const firstImage = getImage();
+
+  await pressButton('Walk to Harbour Memorial');
+  const guidanceImage = getImage();
+  await pressButton('Stop guidance');
+
+  expect(new Set([firstImage, guidanceImage, getImage()]).size).toBe(3);
 });

@@ -1,9 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {palette} from '../../assets/theme/tokens';
 import {useServices} from '../../context/ServicesContext';
-import {useIsScreenActive} from '../../hooks/useIsScreenActive';
+import {useIsForeground} from '../../hooks/useIsForeground';
 import {useAppSelector} from '../../redux/hooks';
 import {selectCameraPermission} from '../../redux/slices/permissionsSlice';
 
@@ -21,11 +22,12 @@ const SCRIM_STOPS = [
 export function CameraBackdrop(): ReactElement {
   const {CameraView} = useServices().camera;
   const isGranted = useAppSelector(selectCameraPermission) === 'granted';
-  const isActive = useIsScreenActive();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.backdrop}>
-      {isGranted && <CameraView isActive={isActive} />}
+      {isGranted && isFocused && <CameraView isActive={isForeground} />}
       <Svg
         style={StyleSheet.absoluteFill}
         width="100%"

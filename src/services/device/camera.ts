@@ -5,7 +5,10 @@ export interface CameraViewProps {
 }
 
 export interface Camera {
-  /** Covers its parent with the rear camera's image. */
+  /**
+   * Covers its parent with the rear camera's image. Mount at most one: on Android a second view
+   * takes the camera from the first, which then stays black.
+   */
   CameraView: ComponentType<CameraViewProps>;
   /** Returns the angle along the image's long side, which spans the height of a portrait screen. */
   getFieldOfViewDeg(): number;
