@@ -34,7 +34,13 @@ function toQueryParameters({center, radiusM}: Circle): Record<string, number> {
 }
 
 export function createHttpApi(baseUrl: string, timeoutMs: number = REQUEST_TIMEOUT_MS): Api {
-  const client = axios.create({baseURL: baseUrl, timeout: timeoutMs, validateStatus: null});
+  const client = axios.create({
+    baseURL: baseUrl,
+    timeout: timeoutMs,
+    validateStatus: null,
+    // React Native keeps cookies by default, with which a proxy could link a user's requests.
+    withCredentials: false,
+  });
 
   async function sendRequest<Value>(
     config: AxiosRequestConfig,

@@ -1,3 +1,4 @@
+import axios from 'axios';
 import fc from 'fast-check';
 import {createProblemReply, FakeServer} from '../../../dev/fakeServer/FakeServer';
 import {BUILDINGS, PLACES, SOURCES} from '../../../dev/fakeServer/fixtures';
@@ -34,6 +35,14 @@ describe('the HTTP client', () => {
       items: PLACES,
       hasPendingTiles: false,
     });
+  });
+
+  test('turns off the cookies that React Native sends by default', async () => {
+    const adapter = jest.fn(async () => ({status: 503}));
+    const replacement = jest.replaceProperty(axios.defaults, 'adapter', adapter);
+    await createHttpApi(baseUrl).fetchPlaces(CIRCLE, 'en');
+    replacement.restore();
+    expect(adapter).toHaveBeenCalledWith(expect.objectContaining({withCredentials: false}));
   });
 
   test('returns buildings', async () => {
