@@ -2,12 +2,13 @@ import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {loadLaunchState} from '../redux/actions/launchActions';
 import {refreshPermissions} from '../redux/actions/permissionActions';
-import {useAppDispatch} from '../redux/hooks';
+import {openStoredContent} from '../redux/actions/storageActions';
+import {useAppDispatch, useAppStore} from '../redux/hooks';
 import {useEntitlementSync} from './useEntitlementSync';
-import {useStoredContent} from './useStoredContent';
 
 /** Runs the app-wide work of launch and resume. Returns true once the first screen can render. */
 export function useAppLifecycle(): boolean {
+  const store = useAppStore();
   const dispatch = useAppDispatch();
   const [isReady, setIsReady] = useState(false);
 
@@ -25,7 +26,7 @@ export function useAppLifecycle(): boolean {
   }, [dispatch]);
 
   useEntitlementSync(isReady);
-  useStoredContent();
+  useEffect(() => dispatch(openStoredContent(store.subscribe)), [dispatch, store]);
 
   return isReady;
 }

@@ -13,6 +13,8 @@ function rollBackOpenTransaction(database) {
 /** Real SQLite, in memory. A database outlives its connection, as a file does. */
 export class FakeSqlite {
   databases = new Map();
+  /** The name of the file, for each open connection. */
+  openFileNames = [];
   /** Makes every write fail with SQLITE_FULL. */
   isDiskFull = false;
   /** Once this many more statements have written, no write returns, as after a kill. */
@@ -28,6 +30,7 @@ export class FakeSqlite {
       throw new Error('database or disk is full');
     }
     if (this.remainingWriteCount-- <= 0) {
+      this.openFileNames = [];
       await new Promise(() => {});
     }
   }
@@ -39,6 +42,7 @@ export class FakeSqlite {
     }
     const database = this.databases.get(name);
     rollBackOpenTransaction(database);
+    this.openFileNames.push(name);
     return {
       execAsync: async sql => {
         for (const statement of database.iterateStatements(sql)) {
@@ -56,11 +60,17 @@ export class FakeSqlite {
           Object.fromEntries(columns.map((column, index) => [column, row[index]])),
         );
       },
-      closeAsync: async () => rollBackOpenTransaction(database),
+      closeAsync: async () => {
+        rollBackOpenTransaction(database);
+        this.openFileNames.splice(this.openFileNames.indexOf(name), 1);
+      },
     };
   }
 
   async deleteDatabaseAsync(name) {
+    if (this.openFileNames.includes(name)) {
+      throw new Error(`unable to delete the database ${name}, which is open`);
+    }
     this.databases.delete(name);
   }
 }

@@ -1,5 +1,4 @@
-import {loadHistory} from '../../src/redux/actions/historyActions';
-import {startPlaceLoading} from '../../src/redux/actions/placeActions';
+import {openStoredContent} from '../../src/redux/actions/storageActions';
 import {positionUpdated} from '../../src/redux/slices/positionSlice';
 import {createAppStore} from '../../src/redux/store';
 import {FakeApi} from '../fakes/FakeApi';
@@ -32,9 +31,10 @@ export class StoreHarness {
     Object.assign(this.api, apiState);
   }
 
-  /** A second call starts a new process on the same storage. */
+  /** A second call starts the app again on the same storage. */
   async launch() {
-    this.stopPlaceLoading?.();
+    this.closeStoredContent?.();
+    await advanceTime();
     const {api, introModel, sqlite, language} = this;
     const network = {
       watchConnectivity: onChange => {
@@ -43,8 +43,7 @@ export class StoreHarness {
       },
     };
     this.store = createAppStore({api, introModel, sqlite, language, network});
-    this.store.dispatch(loadHistory());
-    this.stopPlaceLoading = this.store.dispatch(startPlaceLoading(this.store.subscribe));
+    this.closeStoredContent = this.store.dispatch(openStoredContent(this.store.subscribe));
     await advanceTime();
     return this;
   }

@@ -90,7 +90,7 @@ export async function downloadAreaContent(
   }
 
   async function downloadSources(placeId: string): Promise<DownloadOutcome> {
-    const result = await fetchSources(services, placeId);
+    const result = await fetchSources(services, cache, placeId);
     if (result.kind !== 'ok') {
       return FAILURE_OUTCOMES[result.kind];
     }

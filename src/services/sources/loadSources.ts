@@ -49,7 +49,7 @@ export async function refreshSource(
   cache: CacheDatabase,
   place: Place,
 ): Promise<BestSource | null> {
-  const result = await fetchSources(services, place.id);
+  const result = await fetchSources(services, cache, place.id);
   if (result.kind !== 'ok') {
     return null;
   }

@@ -8,8 +8,8 @@ export const CACHE_FILE_NAME = 'cache.db';
 /** SQLite's messages for a damaged file or schema. A full disk is not among them. */
 const CORRUPTION_MESSAGE = /malformed|not a database|no such (table|column)|already exists/i;
 
-/** Bounds the cache on a long journey. Downloads do not count. */
-const MAX_AREA_COUNT = 60;
+/** Bounds the cache on a long journey, for each kind of area. Downloads do not count. */
+const MAX_AREA_COUNT = 40;
 
 /** The cache's file. A failure is a miss, never an exception, and a corrupt file is replaced. */
 export class CacheDatabase {
@@ -45,7 +45,8 @@ export class CacheDatabase {
     const cutoff = [getRetentionCutoffMs()];
     await this.runStatement(
       `DELETE FROM areas WHERE NOT is_download AND (fetched_at < ? OR id NOT IN (
-         SELECT id FROM areas WHERE NOT is_download ORDER BY fetched_at DESC LIMIT ?))`,
+         SELECT id FROM areas AS peers WHERE NOT is_download AND kind = areas.kind
+         ORDER BY fetched_at DESC LIMIT ?))`,
       [...cutoff, MAX_AREA_COUNT],
     );
     await this.runStatement('DELETE FROM sources WHERE NOT is_download AND fetched_at < ?', cutoff);
@@ -69,6 +70,10 @@ export class CacheDatabase {
       () => true,
       () => false,
     );
+  }
+
+  close(): Promise<void> {
+    return this.database.close();
   }
 
   private async replaceIfCorrupt(error: unknown): Promise<void> {

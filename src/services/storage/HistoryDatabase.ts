@@ -83,4 +83,8 @@ export class HistoryDatabase {
   clear(): Promise<void> {
     return this.database.deleteFile();
   }
+
+  close(): Promise<void> {
+    return this.database.close();
+  }
 }

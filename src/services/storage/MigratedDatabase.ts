@@ -22,6 +22,15 @@ export class MigratedDatabase {
     });
   }
 
+  /** The next operation opens the file again. */
+  close(): Promise<void> {
+    return this.enqueue(async () => {
+      const {connection} = this;
+      this.connection = null;
+      await connection?.closeAsync();
+    });
+  }
+
   /** Works on a corrupt file and on a full disk. The next operation creates an empty database. */
   deleteFile(): Promise<void> {
     return this.enqueue(async () => {

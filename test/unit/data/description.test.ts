@@ -96,6 +96,16 @@ describe('sources', () => {
     expect(app.api.getCalls('sources')).toHaveLength(1);
   });
 
+  test('a pending response does not replace a stored article with the map record', async () => {
+    const app = await launch();
+    await watchDescription(app);
+    Object.assign(app.api, {sources: [MAP_RECORD], hasPendingSources: true});
+    await advanceTime(2 * DAY_MS);
+    (await watchDescription(app)).stop();
+    await app.relaunchOffline();
+    expect((await app.store.dispatch(loadBestSource(PLACE))).text).toBe(ARTICLE.text);
+  });
+
   test('a pending response is not cached as final', async () => {
     const app = await launch({sources: [MAP_RECORD], hasPendingSources: true});
     (await watchDescription(app)).stop();

@@ -36,7 +36,9 @@ async function launchWith(...actions) {
 const getPlaces = app => app.select(selectHistoryEntries).map(entry => entry.place);
 
 async function runSql(app, fileName, sql) {
-  await (await app.sqlite.openDatabaseAsync(fileName)).execAsync(sql);
+  const connection = await app.sqlite.openDatabaseAsync(fileName);
+  await connection.execAsync(sql);
+  await connection.closeAsync();
 }
 
 describe('history', () => {
@@ -90,6 +92,13 @@ describe('history', () => {
   test('stays empty after Clear all and a relaunch', async () => {
     const app = await launchWith(savePlace(FORT), clearHistory());
     expect(getPlaces(await app.launch())).toEqual([]);
+  });
+
+  test('Clear all works after the app has restarted within one process', async () => {
+    const app = await launchWith(savePlace(PIER));
+    await app.launch();
+    await app.dispatch(clearHistory());
+    expect(getPlaces(app)).toEqual([]);
   });
 
   test('survives Clear cache and cache expiry', async () => {

@@ -16,6 +16,7 @@ import {
   selectPlaces,
   selectPlacesStatus,
 } from '../../../src/redux/slices/placesSlice';
+import {CACHE_FILE_NAME} from '../../../src/services/storage/CacheDatabase';
 import {
   buildCoordinate,
   buildPlace,
@@ -191,6 +192,23 @@ describe('the cache', () => {
     jest.setSystemTime(Date.now() + 8 * DAY_MS);
     await app.moveTo(0, 0);
     expect(app.select(selectPlacesStatus)).toBe('offline');
+  });
+
+  test('deletes expired areas at launch, also offline', async () => {
+    const app = await launchAtOrigin();
+    await app.relaunchOffline({afterMs: 8 * DAY_MS});
+    expect(app.sqlite.databases.get(CACHE_FILE_NAME).exec('SELECT id FROM areas')).toEqual([]);
+  });
+
+  test('keeps the places however many areas of buildings follow them', async () => {
+    const app = await launchAtOrigin();
+    const map = app.store.dispatch(createSurroundingsLoader());
+    for (let panCount = 1; panCount <= 70; panCount++) {
+      map.buildings.setCenter(buildCoordinate(panCount * 1000, 0));
+      await advanceTime(1000);
+    }
+    await app.relaunchOffline();
+    expect(getNames(app)).toEqual(['Near', 'Far']);
   });
 
   test('remembers that an area has no places', async () => {
