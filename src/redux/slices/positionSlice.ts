@@ -2,27 +2,42 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {PositionSample} from '../../models/pose';
 import {permissionsChanged} from './permissionsSlice';
 
+/** An older sample no longer describes where the user stands, unless a watch has run since. */
+const MAX_POSITION_AGE_MS = 30_000;
+
 interface PositionState {
   sample: PositionSample | null;
   areServicesDisabled: boolean;
+  watchCount: number;
 }
 
-const initialState: PositionState = {sample: null, areServicesDisabled: false};
+const initialState: PositionState = {sample: null, areServicesDisabled: false, watchCount: 0};
 
 export const positionSlice = createSlice({
   name: 'position',
   initialState,
   reducers: {
-    positionUpdated: (_state, {payload}: PayloadAction<PositionSample>) => ({
-      sample: payload,
-      areServicesDisabled: false,
-    }),
-    positionExpired: () => initialState,
-    locationServicesDisabled: () => ({sample: null, areServicesDisabled: true}),
+    positionWatchStarted(state, {payload: nowMs}: PayloadAction<number>) {
+      if (state.watchCount === 0 && state.sample && nowMs - state.sample.at > MAX_POSITION_AGE_MS) {
+        state.sample = null;
+      }
+      state.watchCount++;
+    },
+    positionWatchStopped(state) {
+      state.watchCount--;
+    },
+    positionUpdated(state, {payload}: PayloadAction<PositionSample>) {
+      state.sample = payload;
+      state.areServicesDisabled = false;
+    },
+    locationServicesDisabled(state) {
+      state.sample = null;
+      state.areServicesDisabled = true;
+    },
   },
   extraReducers: builder => {
     builder.addCase(permissionsChanged, (state, {payload}) =>
-      payload.location === 'granted' ? state : initialState,
+      payload.location === 'granted' ? state : {...initialState, watchCount: state.watchCount},
     );
   },
   selectors: {
@@ -30,5 +45,5 @@ export const positionSlice = createSlice({
   },
 });
 
-export const {positionUpdated, positionExpired, locationServicesDisabled} = positionSlice.actions;
+export const {positionWatchStarted, positionWatchStopped, positionUpdated, locationServicesDisabled} = positionSlice.actions;
 export const {selectPosition} = positionSlice.selectors;
