@@ -9,6 +9,7 @@ import {Screen} from '../components/common/Screen';
 import {ExplorerFeatures} from '../components/unlock/ExplorerFeatures';
 import {PurchaseControls} from '../components/unlock/PurchaseControls';
 import {UnlockHero} from '../components/unlock/UnlockHero';
+import {useIsScreenActive} from '../hooks/useIsScreenActive';
 import {createThemedStyles} from '../hooks/useTheme';
 import type {ScreenProps} from '../navigation/routes';
 import {useAppSelector} from '../redux/hooks';
@@ -22,16 +23,18 @@ export function UnlockScreen({navigation, route}: ScreenProps<'Unlock'>): ReactE
   const styles = useStyles();
   const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT;
   const isExplorer = useAppSelector(selectIsExplorer);
+  // Guidance and narration must not start unseen, where the system refuses their background session.
+  const canContinue = useIsScreenActive() && isExplorer;
   const {intent} = route.params;
 
   // Watching the entitlement also covers a pending payment that is approved while the screen is open.
   useEffect(() => {
-    if (isExplorer && intent) {
+    if (canContinue && intent) {
       navigation.replace(intent.screen, {place: intent.place});
-    } else if (isExplorer) {
+    } else if (canContinue) {
       navigation.goBack();
     }
-  }, [isExplorer, intent, navigation]);
+  }, [canContinue, intent, navigation]);
 
   return (
     <Screen>

@@ -4,6 +4,7 @@ import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {createViewpoint, VIEWPOINTS} from '../../dev/seed/viewpoints';
+import {setAppState} from '../support/appState';
 import {pressButton} from '../support/browsingActions';
 import {
   findPlaceSheet,
@@ -258,6 +259,12 @@ test('the sensors stop while Settings covers the camera', async () => {
   const app = await renderFacingMemorial();
   await pressButton('Settings');
   await waitFor(() => expect(app.device.activeSensors).toEqual([]));
+});
+
+test('the sensors stop while the app is in the background', async () => {
+  const app = await renderFacingMemorial();
+  await setAppState('background');
+  expect(app.device.activeSensors).toEqual([]);
 });
 
 test('guidance takes over the only camera view, and returns it', async () => {

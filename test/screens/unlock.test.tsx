@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {setAppState} from '../support/appState';
 import {pressButton} from '../support/browsingActions';
 import {renderApp} from '../support/renderApp';
 
@@ -90,5 +91,16 @@ test('a restored purchase closes the screen and says so', async () => {
   await pressButton(RESTORE);
 
   expect(await screen.findByText(/^Purchase restored/)).toBeOnTheScreen();
+  expect(screen.queryByText('Become an Explorer')).not.toBeOnTheScreen();
+});
+
+test('a purchase that is approved in the background continues once the app is visible', async () => {
+  const {billing} = await openUnlockWithPrice('pending');
+  await setAppState('background');
+
+  await act(async () => billing.completePurchase());
+
+  expect(screen.getByText('Become an Explorer')).toBeOnTheScreen();
+  await setAppState('active');
   expect(screen.queryByText('Become an Explorer')).not.toBeOnTheScreen();
 });

@@ -10,6 +10,8 @@ import {FakeSqlite} from '../fakes/FakeSqlite';
 import {PHONE_METRICS} from './phoneMetrics';
 
 async function launchApp(services, onRender) {
+  // Sensors and a real server update the app at any time, which no act() can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <Profiler id="app" onRender={onRender}>
