@@ -6,6 +6,9 @@ import type {Speech, SpeechOutcome, Utterance} from './speech';
 
 /** expo-speech emits no event when its native `speak` throws or the engine has shut down. */
 export const SPEECH_START_TIMEOUT_MS = 10_000;
+/** A call or Siri halts an iOS utterance without an event, and the words then stop coming. */
+export const WORD_TIMEOUT_MS = 15_000;
+
 /** Outlasts the gap between two sentences, in which other apps' audio must stay ducked. */
 export const AUDIO_RELEASE_DELAY_MS = 1500;
 
@@ -65,11 +68,13 @@ export function createExpoSpeech({speech, audio, platform, region}: ExpoSpeechOp
     signal: AbortSignal,
   ): Promise<SpeechOutcome | 'voiceFailed'> {
     return new Promise(resolve => {
-      const startTimer = setTimeout(() => stopEngine('failed'), SPEECH_START_TIMEOUT_MS);
+      let isSettled = false;
+      let timer = setTimeout(() => stopEngine('failed'), SPEECH_START_TIMEOUT_MS);
       const handleAbort = (): void => stopEngine('stopped');
 
       function settle(outcome: SpeechOutcome | 'voiceFailed'): void {
-        clearTimeout(startTimer);
+        isSettled = true;
+        clearTimeout(timer);
         signal.removeEventListener('abort', handleAbort);
         resolve(outcome);
       }
@@ -80,16 +85,23 @@ export function createExpoSpeech({speech, audio, platform, region}: ExpoSpeechOp
         speech.stop();
       }
 
+      function handleWordStart({charIndex}: {charIndex: number}): void {
+        if (isSettled) {
+          return;
+        }
+        if (platform === 'ios') {
+          clearTimeout(timer);
+          timer = setTimeout(() => stopEngine('stopped'), WORD_TIMEOUT_MS);
+        }
+        onWordStart?.(charIndex);
+      }
+
       signal.addEventListener('abort', handleAbort);
       speech.speak(text, {
         ...getVoiceOptions(voice),
         rate,
-        onStart: () => clearTimeout(startTimer),
-        onBoundary: ({charIndex}: {charIndex: number}) => {
-          if (!signal.aborted) {
-            onWordStart?.(charIndex);
-          }
-        },
+        onStart: () => clearTimeout(timer),
+        onBoundary: handleWordStart,
         onDone: () => settle('finished'),
         onStopped: () => settle('stopped'),
         onError: () => settle('voiceFailed'),

@@ -2,6 +2,7 @@ import {
   AUDIO_RELEASE_DELAY_MS,
   createExpoSpeech,
   SPEECH_START_TIMEOUT_MS,
+  WORD_TIMEOUT_MS,
 } from '../../../src/services/device/expoSpeech';
 
 const buildVoice = (identifier, language) => ({
@@ -110,6 +111,22 @@ describe('an utterance', () => {
     const {outcome} = await startSpeaking();
     await jest.advanceTimersByTimeAsync(SPEECH_START_TIMEOUT_MS);
     expect(await outcome).toBe('failed');
+  });
+
+  test('that a call halts on iOS counts as stopped', async () => {
+    const {getOptions, outcome} = await startSpeaking(IOS);
+    getOptions().onStart();
+    getOptions().onBoundary({charIndex: 0, charLength: 2});
+    await jest.advanceTimersByTimeAsync(WORD_TIMEOUT_MS);
+    expect(await outcome).toBe('stopped');
+  });
+
+  test('that has finished never stops the next one', async () => {
+    const {getOptions, library} = await startSpeaking(IOS);
+    getOptions().onDone();
+    getOptions().onBoundary({charIndex: 7, charLength: 4});
+    await jest.advanceTimersByTimeAsync(WORD_TIMEOUT_MS);
+    expect(library.stop).not.toHaveBeenCalled();
   });
 
   test('that has started may outlast the start timeout', async () => {
