@@ -17,7 +17,8 @@ export interface MapSize {
 
 export interface MapRoute {
   points: readonly LatLon[];
-  /** The points after this index are off the mapped path. */
+  /** The points before the first index and after the second are off the mapped path. */
+  pathStartIndex: number;
   pathEndIndex: number;
 }
 

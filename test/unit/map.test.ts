@@ -126,14 +126,21 @@ describe('splitRoute', () => {
   const points = buildRectangle(BLOCK).slice(0, 4);
 
   test('starts the off-path part at the last point on the path', () => {
-    expect(splitRoute({points, pathEndIndex: 2})).toEqual({
+    expect(splitRoute({points, pathStartIndex: 0, pathEndIndex: 2})).toEqual({
       onPath: points.slice(0, 3),
-      offPath: points.slice(2),
+      offPathParts: [points.slice(2)],
+    });
+  });
+
+  test('makes the stretch before the path an off-path part', () => {
+    expect(splitRoute({points, pathStartIndex: 1, pathEndIndex: 3})).toEqual({
+      onPath: points.slice(1),
+      offPathParts: [points.slice(0, 2)],
     });
   });
 
   test('has no off-path part when the path reaches the destination', () => {
-    expect(splitRoute({points, pathEndIndex: 3}).offPath).toEqual([]);
+    expect(splitRoute({points, pathStartIndex: 0, pathEndIndex: 3}).offPathParts).toEqual([]);
   });
 });
 

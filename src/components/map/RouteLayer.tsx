@@ -14,14 +14,14 @@ interface RouteLayerProps {
 export function RouteLayer({route, viewport}: RouteLayerProps): ReactElement {
   const {colors} = useTheme();
   const project = createProjector(viewport);
-  const {onPath, offPath} = splitRoute(route);
+  const {onPath, offPathParts} = splitRoute(route);
   const onPathData = buildLinePath(onPath, project);
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Path d={onPathData} stroke={colors.surface} strokeWidth={9} />
       <Path d={onPathData} stroke={colors.accent} strokeWidth={5} />
       <Path
-        d={buildLinePath(offPath, project)}
+        d={offPathParts.map(part => buildLinePath(part, project)).join('')}
         stroke={colors.accent}
         strokeWidth={3.5}
         strokeDasharray={[3, 7]}

@@ -1,15 +1,15 @@
 import type {LatLon} from '../../models/geo';
 import type {MapRoute} from '../../models/map';
 
-/** The two parts share the point at `pathEndIndex`. A part without a segment is empty. */
-export function splitRoute({points, pathEndIndex}: MapRoute): {
+/** Adjacent parts share their common point. A part without a segment is empty or left out. */
+export function splitRoute({points, pathStartIndex, pathEndIndex}: MapRoute): {
   onPath: LatLon[];
-  offPath: LatLon[];
+  offPathParts: LatLon[][];
 } {
-  const splitIndex = Math.max(pathEndIndex, 0);
-  const keepIfLine = (part: LatLon[]): LatLon[] => (part.length > 1 ? part : []);
+  const isLine = (part: LatLon[]): boolean => part.length > 1;
+  const onPath = points.slice(pathStartIndex, pathEndIndex + 1);
   return {
-    onPath: keepIfLine(points.slice(0, splitIndex + 1)),
-    offPath: keepIfLine(points.slice(splitIndex)),
+    onPath: isLine(onPath) ? onPath : [],
+    offPathParts: [points.slice(0, pathStartIndex + 1), points.slice(pathEndIndex)].filter(isLine),
   };
 }

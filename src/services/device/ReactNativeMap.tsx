@@ -24,19 +24,20 @@ function toLatLng([latitude, longitude]: LatLon): LatLng {
 
 function RouteLines({route}: {route: MapRoute}): ReactElement {
   const {colors} = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const {onPath, offPath} = splitRoute(route);
+  const {onPath, offPathParts} = splitRoute(route);
   const stroke = {strokeColor: colors.accent, strokeWidth: ROUTE_WIDTH};
   return (
     <>
       {onPath.length > 0 && <Polyline {...stroke} coordinates={onPath.map(toLatLng)} />}
-      {offPath.length > 0 && (
+      {offPathParts.map((part, index) => (
         <Polyline
+ key={index}
           {...stroke}
-          coordinates={offPath.map(toLatLng)}
+          coordinates={part.map(toLatLng)}
           lineCap="butt"
           lineDashPattern={DASH_PATTERN}
         />
-      )}
+      ))}
     </>
   );
 }
