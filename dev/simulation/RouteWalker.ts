@@ -1,9 +1,6 @@
 import {computeBearingDeg} from '../../src/domain/geo/sphere';
-import {
-  createRouteTrack,
-  getTrackCoordinate,
-  type RouteTrack,
-} from '../../src/domain/guidance/routeTrack';
+import {createRouteTrack, getTrackCoordinate} from '../../src/domain/guidance/routeTrack';
+import type {RouteTrack} from '../../src/models/guidance';
 import type {Route} from '../../src/models/route';
 import type {SimulatedDevice} from './SimulatedDevice';
 

@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
-import {type GuidanceSession, IDLE_SESSION, isTracking} from '../domain/guidance/guidanceSession';
+import {IDLE_SESSION, isTracking} from '../domain/guidance/guidanceSession';
+import type {GuidanceSession} from '../models/guidance';
 import type {Place} from '../models/place';
 import {startGuidance, stopGuidance} from '../redux/actions/guidanceActions';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';

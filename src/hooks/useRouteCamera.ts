@@ -6,11 +6,11 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import type {LocalPoint} from '../domain/geo/localFrame';
+import {computeLocalDistanceM} from '../domain/geo/planeGeometry';
 import {computeViewpoint} from '../domain/guidance/groundDots';
-import type {ActiveSession} from '../domain/guidance/guidanceSession';
-import {computeLocalDistanceM} from '../domain/guidance/routeTrack';
 import type {Viewport} from '../domain/pose/projection';
+import type {LocalPoint} from '../models/geo';
+import type {ActiveSession} from '../models/guidance';
 import type {OrientationTracking} from './useCameraOrientation';
 import {useViewport} from './useViewport';
 

@@ -8,3 +8,14 @@ export interface Circle {
   center: Coordinate;
   radiusM: number;
 }
+
+/** A tangent plane at `origin`, for geometry within a few kilometres of it. */
+export interface LocalFrame {
+  origin: Coordinate;
+  metresPerLonDegree: number;
+}
+
+export interface LocalPoint {
+  eastM: number;
+  northM: number;
+}

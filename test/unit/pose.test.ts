@@ -1,9 +1,10 @@
 import {computeAttitude} from '../../dev/simulation/computeAttitude';
 import {createPolarPoint} from '../../src/domain/geo/planeGeometry';
 import {normalizeOffsetDeg} from '../../src/domain/geo/sphere';
+import {isAnchorInView} from '../../src/domain/labels/labelAnchor';
 import {getFilteredAttitude, updateAttitudeFilter} from '../../src/domain/pose/attitudeFilter';
 import {computeCameraOrientation, computeFacingDeg} from '../../src/domain/pose/orientation';
-import {isOnScreen, projectToScreen} from '../../src/domain/pose/projection';
+import {projectToScreen} from '../../src/domain/pose/projection';
 import {buildOrientation, VIEWPORT} from '../support/sceneBuilders';
 import {createSeededRandom} from '../support/seededRandom';
 
@@ -69,7 +70,7 @@ describe('projection', () => {
   });
 
   test('a point straight behind the camera is not on the screen', () => {
-    expect(isOnScreen(projectBearing(180, buildOrientation(0)), VIEWPORT)).toBe(false);
+    expect(isAnchorInView(projectBearing(180, buildOrientation(0)), VIEWPORT, false)).toBe(false);
   });
 });
 

@@ -1,10 +1,5 @@
-import {
-  createLocalFrame,
-  findNearestSegmentPoint,
-  type LocalPoint,
-  toLocalPoint,
-} from '../../../src/domain/geo/localFrame';
-import type {Coordinate, LatLon} from '../../../src/models/geo';
+import {createLocalFrame, findNearestSegmentPoint, toLocalPoint} from '../../../src/domain/geo/localFrame';
+import type {Coordinate, LatLon, LocalPoint} from '../../../src/models/geo';
 import type {Building, Place} from '../../../src/models/place';
 import {type Facade, FACADES, type Panel} from './facades';
 import type {Vertex} from './sceneProjection';

@@ -1,12 +1,7 @@
 import {roundDistance} from '../../domain/geo/roundDistance';
-import type {ActiveSession, RoutingSession} from '../../domain/guidance/guidanceSession';
 import {getInstruction, type Instruction} from '../../domain/guidance/instruction';
-import {
-  APPROACH_PROMPT_DISTANCE_M,
-  type Departure,
-  type Prompt,
-} from '../../domain/guidance/prompts';
-import type {Turn} from '../../domain/guidance/routeTrack';
+import {APPROACH_PROMPT_DISTANCE_M} from '../../domain/guidance/prompts';
+import type {ActiveSession, Departure, Prompt, RoutingSession, Turn} from '../../models/guidance';
 import type {Place} from '../../models/place';
 import type {Units} from '../../models/settings';
 import {i18n} from './i18n';

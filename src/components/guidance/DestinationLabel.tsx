@@ -2,13 +2,14 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {clamp, useAnimatedStyle, useDerivedValue} from 'react-native-reanimated';
 import {palette, radii} from '../../assets/theme/tokens';
+import {subtractPoint} from '../../domain/geo/planeGeometry';
 import {computeDistanceM} from '../../domain/geo/sphere';
-import type {ActiveSession} from '../../domain/guidance/guidanceSession';
-import {subtractPoint, toTrackPoint} from '../../domain/guidance/routeTrack';
+import {toTrackPoint} from '../../domain/guidance/routeTrack';
 import {CAMERA_HEIGHT_M} from '../../domain/pose/orientation';
 import {projectToScreen} from '../../domain/pose/projection';
 import {useDistanceFormatter} from '../../hooks/useDistanceFormatter';
 import type {RouteCamera} from '../../hooks/useRouteCamera';
+import type {ActiveSession} from '../../models/guidance';
 import {LabelPlate} from '../camera/LabelPlate';
 
 /** The leader line starts behind the middle of the plate, whatever the size of its text. */

@@ -2,15 +2,15 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {palette, radii} from '../../assets/theme/tokens';
-import type {LocalPoint} from '../../domain/geo/localFrame';
+import {subtractPoint} from '../../domain/geo/planeGeometry';
 import {
   computeDotOpacity,
   listGroundDots,
   projectGroundDot,
 } from '../../domain/guidance/groundDots';
-import type {RouteProgress} from '../../domain/guidance/routeProgress';
-import {subtractPoint} from '../../domain/guidance/routeTrack';
 import type {RouteCamera} from '../../hooks/useRouteCamera';
+import type {LocalPoint} from '../../models/geo';
+import type {RouteProgress} from '../../models/guidance';
 
 /** Each dot is a circle of this radius that a transform flattens, which needs no layout pass. */
 const BASE_RADIUS = 40;

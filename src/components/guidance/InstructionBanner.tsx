@@ -11,10 +11,9 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {formatGuidanceStatus} from '../../assets/strings/formatGuidance';
 import {palette, radii, spacing} from '../../assets/theme/tokens';
-import type {ActiveSession, RoutingSession} from '../../domain/guidance/guidanceSession';
 import {getInstruction, type Instruction} from '../../domain/guidance/instruction';
-import type {TurnType} from '../../domain/guidance/routeTrack';
 import {useDistanceFormatter} from '../../hooks/useDistanceFormatter';
+import type {ActiveSession, RoutingSession, TurnType} from '../../models/guidance';
 import {AppText} from '../common/AppText';
 import type {Icon} from '../common/icon';
 

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {palette, radii, spacing} from '../../assets/theme/tokens';
-import type {LocalPoint} from '../../domain/geo/localFrame';
+import {subtractPoint} from '../../domain/geo/planeGeometry';
 import {findEdgeTowards} from '../../domain/guidance/cameraView';
-import {subtractPoint} from '../../domain/guidance/routeTrack';
 import type {VerticalRange} from '../../domain/labels/labelRows';
 import type {RouteCamera} from '../../hooks/useRouteCamera';
+import type {LocalPoint} from '../../models/geo';
 
 const SIZE = 56;
 

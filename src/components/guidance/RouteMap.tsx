@@ -1,10 +1,10 @@
 import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {normalizeOffsetDeg} from '../../domain/geo/sphere';
-import type {ActiveSession} from '../../domain/guidance/guidanceSession';
 import {sliceTrack} from '../../domain/guidance/routeTrack';
 import {type CameraOrientation, computeFacingDeg} from '../../domain/pose/orientation';
 import {useOrientationListener} from '../../hooks/useOrientationListener';
 import type {RouteCamera} from '../../hooks/useRouteCamera';
+import type {ActiveSession} from '../../models/guidance';
 import {useAppSelector} from '../../redux/hooks';
 import {selectBuildings, selectPlaces} from '../../redux/slices/placesSlice';
 import {AppMap} from '../map/AppMap';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getLookaheadPoint} from '../../domain/guidance/groundDots';
-import type {ActiveSession} from '../../domain/guidance/guidanceSession';
 import type {VerticalRange} from '../../domain/labels/labelRows';
 import {type RouteCamera, useRouteCamera} from '../../hooks/useRouteCamera';
+import type {ActiveSession} from '../../models/guidance';
 import {DestinationLabel} from './DestinationLabel';
 import {GroundDots} from './GroundDots';
 import {RouteArrow} from './RouteArrow';

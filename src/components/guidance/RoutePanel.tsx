@@ -8,16 +8,12 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {formatWalkingTime} from '../../assets/strings/formatGuidance';
 import {radii, SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
-import type {ActiveSession, RoutingSession} from '../../domain/guidance/guidanceSession';
 import {getInstruction} from '../../domain/guidance/instruction';
-import {
-  estimateWalkingMinutes,
-  getRemainingM,
-  type RouteProgress,
-} from '../../domain/guidance/routeProgress';
+import {estimateWalkingMinutes, getRemainingM} from '../../domain/guidance/routeProgress';
 import {useDistanceFormatter} from '../../hooks/useDistanceFormatter';
 import type {RouteCamera} from '../../hooks/useRouteCamera';
 import {createThemedStyles, useTheme} from '../../hooks/useTheme';
+import type {ActiveSession, RouteProgress, RoutingSession} from '../../models/guidance';
 import {useAppDispatch} from '../../redux/hooks';
 import {guidanceEventOccurred} from '../../redux/slices/guidanceSlice';
 import {AppText} from '../common/AppText';

@@ -1,18 +1,9 @@
-import type {Coordinate} from '../../models/geo';
+import type {Coordinate, LocalFrame, LocalPoint} from '../../models/geo';
 import {EARTH_RADIUS_M, normalizeOffsetDeg, RADIANS_PER_DEGREE} from './sphere';
 
 export const METRES_PER_LAT_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
-/** A tangent plane at `origin`, for geometry within a few kilometres of it. */
-export interface LocalFrame {
-  origin: Coordinate;
-  metresPerLonDegree: number;
-}
 
-export interface LocalPoint {
-  eastM: number;
-  northM: number;
-}
 
 export function createLocalFrame({lat, lon}: Coordinate): LocalFrame {
   return {

@@ -1,4 +1,4 @@
-import type {LocalPoint} from './localFrame';
+import type {LocalPoint} from '../../models/geo';
 import {normalizeBearingDeg, RADIANS_PER_DEGREE} from './sphere';
 
 export const FRAME_ORIGIN: LocalPoint = {eastM: 0, northM: 0};
@@ -68,4 +68,9 @@ export function intersectRing(
     previousAlongM = alongM;
   }
   return {distanceM, count};
+}
+
+export function subtractPoint(point: LocalPoint, origin: LocalPoint): LocalPoint {
+  'worklet';
+  return {eastM: point.eastM - origin.eastM, northM: point.northM - origin.northM};
 }

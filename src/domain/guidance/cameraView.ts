@@ -1,4 +1,4 @@
-import type {LocalPoint} from '../geo/localFrame';
+import type {LocalPoint} from '../../models/geo';
 import {normalizeOffsetDeg, RADIANS_PER_DEGREE} from '../geo/sphere';
 import {CAMERA_HEIGHT_M, type CameraOrientation, computeFacingDeg} from '../pose/orientation';
 import {projectToScreen, type Viewport} from '../pose/projection';

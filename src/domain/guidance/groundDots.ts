@@ -1,9 +1,9 @@
-import type {Coordinate} from '../../models/geo';
-import type {LocalPoint} from '../geo/localFrame';
+import type {Coordinate, LocalPoint} from '../../models/geo';
+import type {RouteProgress} from '../../models/guidance';
+import {computeLocalDistanceM} from '../geo/planeGeometry';
 import {CAMERA_HEIGHT_M, type CameraOrientation} from '../pose/orientation';
 import {projectToScreen, type Viewport} from '../pose/projection';
-import type {RouteProgress} from './routeProgress';
-import {computeLocalDistanceM, getTrackPoint, toTrackPoint} from './routeTrack';
+import {getTrackPoint, toTrackPoint} from './routeTrack';
 
 export const DOT_SPACING_M = 3;
 export const DOT_RADIUS_M = 0.42;

@@ -1,23 +1,9 @@
+import type {ActiveSession, ArrivedSession, FailedSession, GuidanceFailure, GuidanceSession, Prompt, RoutingSession} from '../../models/guidance';
 import type {PositionSample} from '../../models/pose';
 import type {Route} from '../../models/route';
-import {
-  type ActiveSession,
-  type ArrivedSession,
-  type FailedSession,
-  type GuidanceEvent,
-  type GuidanceSession,
-  isTracking,
-  type RoutingSession,
-} from './guidanceSession';
+import {type GuidanceEvent, isTracking} from './guidanceSession';
 import {updatePositionEstimate} from './positionFilter';
-import {
-  getDeparture,
-  type GuidanceFailure,
-  isApproaching,
-  isPromptObsolete,
-  type Prompt,
-  takeTurnPrompts,
-} from './prompts';
+import {getDeparture, isApproaching, isPromptObsolete, takeTurnPrompts} from './prompts';
 import {advanceProgress, hasArrived, isOffRoute} from './routeProgress';
 import {createRouteTrack} from './routeTrack';
 

@@ -1,6 +1,6 @@
-import {type Departure, getDeparture} from './prompts';
-import {getRemainingM, type RouteProgress} from './routeProgress';
-import type {Turn} from './routeTrack';
+import type {Departure, RouteProgress, Turn} from '../../models/guidance';
+import {getDeparture} from './prompts';
+import {getRemainingM} from './routeProgress';
 
 /** An instruction stays this far beyond its point, which covers the error of the progress. */
 const OVERRUN_M = 3;

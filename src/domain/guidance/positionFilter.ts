@@ -1,4 +1,5 @@
 import type {Coordinate} from '../../models/geo';
+import type {PositionEstimate} from '../../models/guidance';
 import type {PositionSample} from '../../models/pose';
 import {createLocalFrame, fromLocalPoint, toLocalPoint} from '../geo/localFrame';
 import {computeDistanceM} from '../geo/sphere';
@@ -12,10 +13,6 @@ const OUTLIER_COUNT_TO_RESET = 3;
 /** Some receivers claim an accuracy that no phone has. */
 const MIN_ACCURACY_M = 3;
 
-export interface PositionEstimate extends PositionSample {
-  /** The number of consecutive samples that were left out. */
-  outlierCount: number;
-}
 
 export function createPositionEstimate(sample: PositionSample): PositionEstimate {
   return {...sample, accuracyM: Math.max(sample.accuracyM, MIN_ACCURACY_M), outlierCount: 0};

@@ -1,6 +1,7 @@
+import type {Departure, Prompt, RouteProgress, RouteTrack, Turn} from '../../models/guidance';
 import {computeBearingDeg} from '../geo/sphere';
-import {getRemainingM, type RouteProgress} from './routeProgress';
-import {getTrackCoordinate, type RouteTrack, type Turn} from './routeTrack';
+import {getRemainingM} from './routeProgress';
+import {getTrackCoordinate} from './routeTrack';
 
 /** About 18 s of walking: enough for GPS error and a prompt that is still being spoken. */
 export const TURN_PROMPT_DISTANCE_M = 25;
@@ -10,29 +11,8 @@ const DEPARTURE_LENGTH_M = 15;
 /** A user who misses a turn is matched to its corner, give or take rounding. */
 const CORNER_TOLERANCE_M = 0.1;
 
-export type GuidanceFailure =
-  | 'routeNotFound'
-  | 'tooFar'
-  | 'areaLoading'
-  | 'serverUnreachable'
-  | 'locationLost'
-  | 'locationUnavailable';
 
-export interface Departure {
-  bearingDeg: number;
-  streetName: string | null;
-  /** True when the user must first cross unmapped ground. */
-  isOffPath: boolean;
-}
 
-export type Prompt =
-  | {type: 'departure'; departure: Departure; remainingM: number; isReroute: boolean}
-  /** `followsTurn` holds when the previous turn is still ahead. */
-  | {type: 'turn'; turn: Turn; distanceM: number; followsTurn: boolean}
-  | {type: 'approach'}
-  | {type: 'offRoute'}
-  | {type: 'arrival'}
-  | {type: 'failure'; failure: GuidanceFailure};
 
 export function getDeparture(track: RouteTrack): Departure {
   const isOffPath = track.pathStartM > 0;

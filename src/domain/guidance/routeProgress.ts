@@ -1,13 +1,7 @@
-import type {Coordinate} from '../../models/geo';
-import type {LocalPoint} from '../geo/localFrame';
-import {
-  computeLocalDistanceM,
-  getTrackPoint,
-  projectOntoSegments,
-  type RouteTrack,
-  toTrackPoint,
-  type TrackMatch,
-} from './routeTrack';
+import type {Coordinate, LocalPoint} from '../../models/geo';
+import type {RouteProgress, RouteTrack} from '../../models/guidance';
+import {computeLocalDistanceM} from '../geo/planeGeometry';
+import {getTrackPoint, projectOntoSegments, toTrackPoint, type TrackMatch} from './routeTrack';
 
 export const ARRIVAL_DISTANCE_M = 15;
 export const OFF_ROUTE_DISTANCE_M = 25;
@@ -19,12 +13,6 @@ const SKIP_WEIGHT = 0.4;
 const MAX_STEP_M = 60;
 const WALKING_SPEED_M_PER_S = 1.35;
 
-export interface RouteProgress {
-  track: RouteTrack;
-  alongM: number;
-  /** The index of the first turn in `track.turns` that has had no prompt. */
-  nextPromptIndex: number;
-}
 
 export function getRemainingM({track, alongM}: RouteProgress): number {
   return track.lengthM - alongM;

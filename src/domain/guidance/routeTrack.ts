@@ -1,43 +1,19 @@
-import type {Coordinate, LatLon} from '../../models/geo';
-import type {ManeuverType, Route} from '../../models/route';
-import {
-  createLocalFrame,
-  findNearestSegmentPoint,
-  fromLocalPoint,
-  type LocalFrame,
-  type LocalPoint,
-  toLocalPoint,
-} from '../geo/localFrame';
+import type {Coordinate, LatLon, LocalPoint} from '../../models/geo';
+import type {RouteTrack} from '../../models/guidance';
+import type {Route} from '../../models/route';
+import {createLocalFrame, findNearestSegmentPoint, fromLocalPoint, toLocalPoint} from '../geo/localFrame';
+import {computeLocalDistanceM, subtractPoint} from '../geo/planeGeometry';
 import {toCoordinate} from '../geo/sphere';
 
 /** A shorter gap between an end of the route and the mapped path is within GPS error. */
 const MAX_NEGLIGIBLE_GAP_M = 15;
 
-export type TurnType = Exclude<ManeuverType, 'depart' | 'arrive'>;
 
-/** A maneuver that gets a prompt of its own. */
-export interface Turn {
-  type: TurnType;
-  streetName: string | null;
-  alongM: number;
-}
 
 interface TrackVertex extends LocalPoint {
   alongM: number;
 }
 
-/** A route in metres. Every `alongM` is a distance along it from its start. */
-export interface RouteTrack {
-  route: Route;
-  frame: LocalFrame;
-  vertices: TrackVertex[];
-  lengthM: number;
-  /** The mapped path spans these two; it includes a negligible gap at either end. */
-  pathStartM: number;
-  pathEndM: number;
-  firstStreetName: string | null;
-  turns: Turn[];
-}
 
 export interface TrackMatch {
   alongM: number;
@@ -45,14 +21,7 @@ export interface TrackMatch {
   offsetM: number;
 }
 
-export function computeLocalDistanceM(from: LocalPoint, to: LocalPoint): number {
-  return Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
-}
 
-export function subtractPoint(point: LocalPoint, origin: LocalPoint): LocalPoint {
-  'worklet';
-  return {eastM: point.eastM - origin.eastM, northM: point.northM - origin.northM};
-}
 
 export function toTrackPoint({frame}: RouteTrack, {lat, lon}: Coordinate): LocalPoint {
   return toLocalPoint(frame, lat, lon);

@@ -1,5 +1,6 @@
+import type {LocalFrame, LocalPoint} from '../../models/geo';
 import type {Building} from '../../models/place';
-import {createLocalFrame, type LocalFrame, type LocalPoint, toLocalPoint} from '../geo/localFrame';
+import {createLocalFrame, toLocalPoint} from '../geo/localFrame';
 import {toCoordinate} from '../geo/sphere';
 import {forEachInSteps, type SteppedTask} from '../steppedTask';
 

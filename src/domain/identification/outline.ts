@@ -1,4 +1,5 @@
-import {findNearestSegmentPoint, type LocalPoint} from '../geo/localFrame';
+import type {LocalPoint} from '../../models/geo';
+import {findNearestSegmentPoint} from '../geo/localFrame';
 import {
   computeLocalBearingDeg,
   computeLocalDistanceM,

@@ -1,4 +1,4 @@
-import type {LocalPoint} from '../geo/localFrame';
+import type {LocalPoint} from '../../models/geo';
 import {
   computeAcrossDistanceM,
   computeLocalDistanceM,

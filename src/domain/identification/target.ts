@@ -1,6 +1,7 @@
+import type {LocalFrame} from '../../models/geo';
 import type {Place} from '../../models/place';
 import {getFootprintRings} from '../geo/footprint';
-import {type LocalFrame, METRES_PER_LAT_DEGREE, toLocalPoint} from '../geo/localFrame';
+import {METRES_PER_LAT_DEGREE, toLocalPoint} from '../geo/localFrame';
 import {createPolarPoint, FRAME_ORIGIN} from '../geo/planeGeometry';
 import {computeBearingDeg, computeDistanceM, RADIANS_PER_DEGREE} from '../geo/sphere';
 import type {LabelAnchor} from '../labels/labelAnchor';

@@ -1,5 +1,6 @@
+import type {LocalPoint} from '../../models/geo';
 import type {PositionSample} from '../../models/pose';
-import {type LocalPoint, toLocalPoint} from '../geo/localFrame';
+import {toLocalPoint} from '../geo/localFrame';
 import {createPolarPoint, FRAME_ORIGIN} from '../geo/planeGeometry';
 import type {SteppedTask} from '../steppedTask';
 import type {BuildingGrid} from './buildingGrid';

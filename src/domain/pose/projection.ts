@@ -1,4 +1,4 @@
-import type {LocalPoint} from '../geo/localFrame';
+import type {LocalPoint} from '../../models/geo';
 import {RADIANS_PER_DEGREE} from '../geo/sphere';
 import type {CameraOrientation} from './orientation';
 
@@ -46,7 +46,3 @@ export function projectToScreen(
   };
 }
 
-export function isOnScreen({x, y, depthM}: ScreenPoint, {width, height}: Viewport): boolean {
-  'worklet';
-  return depthM > 0 && x >= 0 && x <= width && y >= 0 && y <= height;
-}

@@ -1,12 +1,8 @@
 import {AccessibilityInfo} from 'react-native';
 import {formatAnnouncement, formatGuidanceStatus} from '../../assets/strings/formatGuidance';
 import {i18n} from '../../assets/strings/i18n';
-import {
-  type GuidanceEvent,
-  isTracking,
-  type RouteRequest,
-} from '../../domain/guidance/guidanceSession';
-import type {GuidanceFailure, Prompt} from '../../domain/guidance/prompts';
+import {type GuidanceEvent, isTracking} from '../../domain/guidance/guidanceSession';
+import type {GuidanceFailure, Prompt, RouteRequest} from '../../models/guidance';
 import type {ApiFailure} from '../../services/api/api';
 import type {HapticFeedback} from '../../services/device/haptics';
 import type {Services} from '../../services/services';

@@ -1,10 +1,7 @@
 import {createAction, type Reducer} from '@reduxjs/toolkit';
 import {transitionGuidance} from '../../domain/guidance/guidanceMachine';
-import {
-  type GuidanceEvent,
-  type GuidanceSession,
-  IDLE_SESSION,
-} from '../../domain/guidance/guidanceSession';
+import {type GuidanceEvent, IDLE_SESSION} from '../../domain/guidance/guidanceSession';
+import type {GuidanceSession} from '../../models/guidance';
 
 export const guidanceEventOccurred = createAction<GuidanceEvent>('guidance/eventOccurred');
 
