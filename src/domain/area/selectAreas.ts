@@ -57,13 +57,18 @@ export function mergeAreas<Item extends {id: string}>(
   previousItems: readonly Item[],
   isEqual: (first: Item, second: Item) => boolean,
 ): Item[] {
-  const previousItemsById = new Map(previousItems.map(item => [item.id, item]));
+  if (areas.length === 1 && previousItems.length === 0) {
+    return [...areas[0].items];
+  }
+  const previousItemsById = new Map<string, Item>();
+  previousItems.forEach(item => previousItemsById.set(item.id, item));
   const itemsById = new Map<string, Item>();
-  for (const item of areas.flatMap(area => area.items)) {
+  for (const area of areas) {
+ for (const item of area.items) {
     if (!itemsById.has(item.id)) {
       const previousItem = previousItemsById.get(item.id);
       itemsById.set(item.id, previousItem && isEqual(previousItem, item) ? previousItem : item);
     }
-  }
+  }}
   return [...itemsById.values()];
 }

@@ -1,12 +1,8 @@
 import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import type {Coordinate, LatLon} from '../../models/geo';
 import type {Place} from '../../models/place';
-import {
-  createLocalFrame,
-  findNearestSegmentPoint,
-  fromLocalPoint,
-  toLocalPoint,
-} from './localFrame';
+import {createLocalFrame, findNearestSegmentPoint, fromLocalPoint, METRES_PER_LAT_DEGREE, toLocalPoint} from './localFrame';
+import {FRAME_ORIGIN} from './planeGeometry';
 import {computeDistanceM, normalizeOffsetDeg} from './sphere';
 
 /** Returns every ring of the footprint; none for a place that is mapped as a node. */
@@ -36,10 +32,14 @@ export function isInsideFootprint(position: Coordinate, place: Place): boolean {
 
 /** Returns the outline point nearest to `position`, or the place itself without a footprint. */
 export function findNearestOutlinePoint(position: Coordinate, place: Place): Coordinate {
+  const rings = getFootprintRings(place);
+  if (rings.length === 0) {
+    return {lat: place.lat, lon: place.lon};
+  }
   const frame = createLocalFrame(position);
-  let nearestPoint = null;
+  let nearestPoint = FRAME_ORIGIN;
   let minSquaredDistance = Infinity;
-  for (const ring of getFootprintRings(place)) {
+  for (const ring of rings) {
     const vertices = ring.map(vertex => toLocalPoint(frame, vertex[0], vertex[1]));
     for (let index = 1; index < vertices.length; index++) {
       const point = findNearestSegmentPoint(vertices[index - 1], vertices[index]);
@@ -50,7 +50,7 @@ export function findNearestOutlinePoint(position: Coordinate, place: Place): Coo
       }
     }
   }
-  return nearestPoint ? fromLocalPoint(frame, nearestPoint) : {lat: place.lat, lon: place.lon};
+  return fromLocalPoint(frame, nearestPoint);
 }
 
 /** Returns the distance that the app displays: to the nearest point of the footprint, 0 inside. */
@@ -58,4 +58,16 @@ export function computePlaceDistanceM(position: Coordinate, place: Place): numbe
   return isInsideFootprint(position, place)
     ? 0
     : computeDistanceM(position, findNearestOutlinePoint(position, place));
+}
+
+/** Returns an upper bound of the footprint's distance from the place's own coordinate. */
+export function computeExtentM(place: Place): number {
+  let extentDeg = 0;
+  for (const ring of getFootprintRings(place)) {
+    for (let index = 1; index < ring.length; index++) {
+      const latOffsetDeg = Math.abs(ring[index][0] - place.lat);
+      extentDeg = Math.max(extentDeg, latOffsetDeg + Math.abs(ring[index][1] - place.lon));
+    }
+  }
+  return extentDeg * METRES_PER_LAT_DEGREE;
 }

@@ -1,7 +1,7 @@
 import type {LocalFrame} from '../../models/geo';
 import type {Place} from '../../models/place';
-import {getFootprintRings} from '../geo/footprint';
-import {METRES_PER_LAT_DEGREE, toLocalPoint} from '../geo/localFrame';
+import {computeExtentM, getFootprintRings} from '../geo/footprint';
+import {toLocalPoint} from '../geo/localFrame';
 import {createPolarPoint, FRAME_ORIGIN} from '../geo/planeGeometry';
 import {computeBearingDeg, computeDistanceM, RADIANS_PER_DEGREE} from '../geo/sphere';
 import type {LabelAnchor} from '../labels/labelAnchor';
@@ -67,17 +67,6 @@ function findOwnBuildingId(place: Place, grid: BuildingGrid | null): string | un
     : findContainingBuilding(grid, toLocalPoint(grid.frame, place.lat, place.lon))?.id;
 }
 
-/** Returns an upper bound of the footprint's distance from the place's own coordinate. */
-function computeExtentM(place: Place): number {
-  let extentDeg = 0;
-  for (const ring of getFootprintRings(place)) {
-    for (let index = 1; index < ring.length; index++) {
-      const latOffsetDeg = Math.abs(ring[index][0] - place.lat);
-      extentDeg = Math.max(extentDeg, latOffsetDeg + Math.abs(ring[index][1] - place.lon));
-    }
-  }
-  return extentDeg * METRES_PER_LAT_DEGREE;
-}
 
 /** Returns null for a place beyond `MAX_TARGET_DISTANCE_M`. */
 export function createTarget(place: Place, {frame, viewpoints, grid}: Observer): Target | null {

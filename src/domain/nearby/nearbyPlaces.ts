@@ -1,6 +1,6 @@
 import type {Coordinate} from '../../models/geo';
 import {type Place, PLACE_CATEGORIES, type PlaceCategory} from '../../models/place';
-import {findNearestOutlinePoint, isInsideFootprint} from '../geo/footprint';
+import {computeExtentM, findNearestOutlinePoint, isInsideFootprint} from '../geo/footprint';
 import {computeDistanceM} from '../geo/sphere';
 
 export const NEARBY_RADIUS_M = 2000;
@@ -21,7 +21,13 @@ interface Measurement extends Omit<NearbyPlace, 'distanceM'> {
 }
 
 function measurePlace(place: Place, position: Coordinate, travelledM: number): Measurement {
-  const isInside = isInsideFootprint(position, place);
+  // This lower bound spares most places the search of their outline, or the containment test.
+  const minDistanceM = computeDistanceM(position, place) - computeExtentM(place);
+  if (minDistanceM > NEARBY_RADIUS_M) {
+    const expiryM = travelledM + minDistanceM - NEARBY_RADIUS_M;
+    return {place, nearestPoint: null, isInRange: false, expiryM};
+  }
+  const isInside = minDistanceM <= 0 && isInsideFootprint(position, place);
   const nearestPoint = isInside ? null : findNearestOutlinePoint(position, place);
   const distanceM = nearestPoint ? computeDistanceM(position, nearestPoint) : 0;
   const isInRange = distanceM <= NEARBY_RADIUS_M;
