@@ -1,4 +1,8 @@
-import {createLocalFrame, findNearestSegmentPoint, toLocalPoint} from '../../../src/domain/geo/localFrame';
+import {
+  createLocalFrame,
+  findNearestSegmentPoint,
+  toLocalPoint,
+} from '../../../src/domain/geo/localFrame';
 import type {Coordinate, LatLon, LocalPoint} from '../../../src/models/geo';
 import type {Building, Place} from '../../../src/models/place';
 import {type Facade, FACADES, type Panel} from './facades';

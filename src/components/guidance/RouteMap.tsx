@@ -61,7 +61,10 @@ export function RouteMap({session, orientation, isEnlarged}: RouteMapProps): Rea
   }, [isEnlarged, rerouteStart, startM, track]);
   const route = useMemo(
     () => ({
-points: track.route.route, pathStartIndex: track.pathStartM > 0 ? 1 : 0, pathEndIndex: track.route.pathEndIndex}),
+      points: track.route.route,
+      pathStartIndex: track.pathStartM > 0 ? 1 : 0,
+      pathEndIndex: track.route.pathEndIndex,
+    }),
     [track],
   );
 

@@ -64,11 +64,12 @@ export function mergeAreas<Item extends {id: string}>(
   previousItems.forEach(item => previousItemsById.set(item.id, item));
   const itemsById = new Map<string, Item>();
   for (const area of areas) {
- for (const item of area.items) {
-    if (!itemsById.has(item.id)) {
-      const previousItem = previousItemsById.get(item.id);
-      itemsById.set(item.id, previousItem && isEqual(previousItem, item) ? previousItem : item);
+    for (const item of area.items) {
+      if (!itemsById.has(item.id)) {
+        const previousItem = previousItemsById.get(item.id);
+        itemsById.set(item.id, previousItem && isEqual(previousItem, item) ? previousItem : item);
+      }
     }
-  }}
+  }
   return [...itemsById.values()];
 }

@@ -1,7 +1,13 @@
 import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import type {Coordinate, LatLon} from '../../models/geo';
 import type {Place} from '../../models/place';
-import {createLocalFrame, findNearestSegmentPoint, fromLocalPoint, METRES_PER_LAT_DEGREE, toLocalPoint} from './localFrame';
+import {
+  createLocalFrame,
+  findNearestSegmentPoint,
+  fromLocalPoint,
+  METRES_PER_LAT_DEGREE,
+  toLocalPoint,
+} from './localFrame';
 import {FRAME_ORIGIN} from './planeGeometry';
 import {computeDistanceM, normalizeOffsetDeg} from './sphere';
 

@@ -3,8 +3,6 @@ import {EARTH_RADIUS_M, normalizeOffsetDeg, RADIANS_PER_DEGREE} from './sphere';
 
 export const METRES_PER_LAT_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
-
-
 export function createLocalFrame({lat, lon}: Coordinate): LocalFrame {
   return {
     origin: {lat, lon},

@@ -1,4 +1,12 @@
-import type {ActiveSession, ArrivedSession, FailedSession, GuidanceFailure, GuidanceSession, Prompt, RoutingSession} from '../../models/guidance';
+import type {
+  ActiveSession,
+  ArrivedSession,
+  FailedSession,
+  GuidanceFailure,
+  GuidanceSession,
+  Prompt,
+  RoutingSession,
+} from '../../models/guidance';
 import type {PositionSample} from '../../models/pose';
 import type {Route} from '../../models/route';
 import {type GuidanceEvent, isTracking} from './guidanceSession';

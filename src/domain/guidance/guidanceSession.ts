@@ -1,15 +1,12 @@
-import type {ActiveSession, GuidanceFailure, GuidanceSession, RoutingSession} from '../../models/guidance';
+import type {
+  ActiveSession,
+  GuidanceFailure,
+  GuidanceSession,
+  RoutingSession,
+} from '../../models/guidance';
 import type {Place} from '../../models/place';
 import type {PositionSample} from '../../models/pose';
 import type {Route} from '../../models/route';
-
-
-
-
-
-
-
-
 
 export type GuidanceEvent =
   | {type: 'started'; id: string; place: Place; hasLocationPermission: boolean; at: number}

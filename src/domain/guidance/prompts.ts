@@ -11,9 +11,6 @@ const DEPARTURE_LENGTH_M = 15;
 /** A user who misses a turn is matched to its corner, give or take rounding. */
 const CORNER_TOLERANCE_M = 0.1;
 
-
-
-
 export function getDeparture(track: RouteTrack): Departure {
   const isOffPath = track.pathStartM > 0;
   // Without a gap the first segment is only the GPS error, so the direction starts after it.

@@ -13,7 +13,6 @@ const SKIP_WEIGHT = 0.4;
 const MAX_STEP_M = 60;
 const WALKING_SPEED_M_PER_S = 1.35;
 
-
 export function getRemainingM({track, alongM}: RouteProgress): number {
   return track.lengthM - alongM;
 }

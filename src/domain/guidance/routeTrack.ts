@@ -1,27 +1,27 @@
 import type {Coordinate, LatLon, LocalPoint} from '../../models/geo';
 import type {RouteTrack} from '../../models/guidance';
 import type {Route} from '../../models/route';
-import {createLocalFrame, findNearestSegmentPoint, fromLocalPoint, toLocalPoint} from '../geo/localFrame';
+import {
+  createLocalFrame,
+  findNearestSegmentPoint,
+  fromLocalPoint,
+  toLocalPoint,
+} from '../geo/localFrame';
 import {computeLocalDistanceM, subtractPoint} from '../geo/planeGeometry';
 import {toCoordinate} from '../geo/sphere';
 
 /** A shorter gap between an end of the route and the mapped path is within GPS error. */
 const MAX_NEGLIGIBLE_GAP_M = 15;
 
-
-
 interface TrackVertex extends LocalPoint {
   alongM: number;
 }
-
 
 export interface TrackMatch {
   alongM: number;
   /** The distance from the position to the matched point. */
   offsetM: number;
 }
-
-
 
 export function toTrackPoint({frame}: RouteTrack, {lat, lon}: Coordinate): LocalPoint {
   return toLocalPoint(frame, lat, lon);

@@ -67,7 +67,6 @@ function findOwnBuildingId(place: Place, grid: BuildingGrid | null): string | un
     : findContainingBuilding(grid, toLocalPoint(grid.frame, place.lat, place.lon))?.id;
 }
 
-
 /** Returns null for a place beyond `MAX_TARGET_DISTANCE_M`. */
 export function createTarget(place: Place, {frame, viewpoints, grid}: Observer): Target | null {
   const centerDistanceM = computeDistanceM(frame.origin, place);

@@ -45,5 +45,10 @@ export const positionSlice = createSlice({
   },
 });
 
-export const {positionWatchStarted, positionWatchStopped, positionUpdated, locationServicesDisabled} = positionSlice.actions;
+export const {
+  positionWatchStarted,
+  positionWatchStopped,
+  positionUpdated,
+  locationServicesDisabled,
+} = positionSlice.actions;
 export const {selectPosition} = positionSlice.selectors;

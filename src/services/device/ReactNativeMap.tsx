@@ -31,7 +31,7 @@ function RouteLines({route}: {route: MapRoute}): ReactElement {
       {onPath.length > 0 && <Polyline {...stroke} coordinates={onPath.map(toLatLng)} />}
       {offPathParts.map((part, index) => (
         <Polyline
- key={index}
+          key={index}
           {...stroke}
           coordinates={part.map(toLatLng)}
           lineCap="butt"
