@@ -12,6 +12,10 @@ export interface Turn {
   alongM: number;
 }
 
+export interface TrackVertex extends LocalPoint {
+  alongM: number;
+}
+
 /** A route in metres. Every `alongM` is a distance along it from its start. */
 export interface RouteTrack {
   route: Route;

@@ -1,5 +1,5 @@
 import type {Coordinate, LatLon, LocalPoint} from '../../models/geo';
-import type {RouteTrack} from '../../models/guidance';
+import type {RouteTrack, TrackVertex} from '../../models/guidance';
 import type {Route} from '../../models/route';
 import {
   createLocalFrame,
@@ -12,10 +12,6 @@ import {toCoordinate} from '../geo/sphere';
 
 /** A shorter gap between an end of the route and the mapped path is within GPS error. */
 const MAX_NEGLIGIBLE_GAP_M = 15;
-
-interface TrackVertex extends LocalPoint {
-  alongM: number;
-}
 
 export interface TrackMatch {
   alongM: number;
