@@ -1,7 +1,6 @@
 import type {components} from './api.generated';
 
 export type SourceRecord = components['schemas']['SourceRecord'];
-export type SourceProvider = components['schemas']['SourceProvider'];
 
 /** The highest-priority source that the phone has for a place. */
 export interface BestSource {

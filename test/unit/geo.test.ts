@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {formatDistance} from '../../src/assets/strings/formatDistance';
+import {containsCircle, snapCircle} from '../../src/domain/geo/circle';
 import {computePlaceDistanceM, isInsideFootprint} from '../../src/domain/geo/footprint';
 import {
   createLocalFrame,
@@ -162,4 +163,15 @@ test.each([
   [1931, 'imperial', '1.2 mi'],
 ])('%d m in %s units reads "%s"', (distanceM, units, expected) => {
   expect(formatDistance(distanceM, units).replace(/\s/g, ' ')).toBe(expected);
+});
+
+test('a snapped circle contains the exact one anywhere on Earth', () => {
+  const createAngle = max => fc.double({min: -max, max, noNaN: true});
+  fc.assert(
+    fc.property(createAngle(90), createAngle(180), (lat, lon) => {
+      const circle = {center: {lat, lon}, radiusM: 1000};
+      return containsCircle(snapCircle(circle), circle);
+    }),
+    {seed: 1, numRuns: 1000},
+  );
 });

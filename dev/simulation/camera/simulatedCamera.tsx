@@ -10,7 +10,7 @@ import type {SimulatedDevice} from '../SimulatedDevice';
 import {buildScene, type Surface} from './buildScene';
 import {projectPolygon, type SceneCamera} from './sceneProjection';
 
-export const SIMULATED_FIELD_OF_VIEW_DEG = 67;
+const SIMULATED_FIELD_OF_VIEW_DEG = 67;
 
 /** Half the side of the sky and ground, which must cover the image at any pitch and roll. */
 const BACKDROP_EXTENT = 50_000;

@@ -45,7 +45,7 @@ function formatDeparture({bearingDeg, streetName, isOffPath}: Departure): string
     : i18n.t(`guidance.instruction.${isOffPath ? 'joinPath' : 'head'}`, {direction});
 }
 
-export function formatInstruction(instruction: Instruction, {name}: Place): string {
+function formatInstruction(instruction: Instruction, {name}: Place): string {
   switch (instruction.type) {
     case 'joinPath':
       return formatDeparture(instruction.departure);

@@ -17,7 +17,7 @@ import {IconDisc} from './IconDisc';
 
 type PlaceType = Pick<Place, 'category' | 'featureType'>;
 
-export const CATEGORY_ICONS: Record<PlaceCategory, Icon> = {
+const CATEGORY_ICONS: Record<PlaceCategory, Icon> = {
   fort: Castle,
   monument: Landmark,
   square: SquareDashed,

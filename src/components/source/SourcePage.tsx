@@ -8,7 +8,7 @@ import {createThemedStyles} from '../../hooks/useTheme';
 import {CURVE_HEIGHT} from '../common/CurvedBackground';
 import {Skeleton} from '../common/Skeleton';
 
-export const PAGE_TIMEOUT_MS = 15_000;
+const PAGE_TIMEOUT_MS = 15_000;
 const SKELETON_LINE_WIDTHS: DimensionValue[] = ['100%', '94%', '98%', '62%', '100%', '90%', '76%'];
 
 interface SourcePageProps {

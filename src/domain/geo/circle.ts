@@ -4,7 +4,7 @@ import {computeDistanceM, normalizeOffsetDeg} from './sphere';
 const GRID_CELLS_PER_DEGREE = 200;
 
 /** Half the diagonal of a 0.005° cell at the equator is 393 m. */
-export const SNAP_MARGIN_M = 400;
+const SNAP_MARGIN_M = 400;
 
 function snapToGrid(angleDeg: number): number {
   return Math.round(angleDeg * GRID_CELLS_PER_DEGREE) / GRID_CELLS_PER_DEGREE;

@@ -5,7 +5,7 @@ import {CAMERA_HEIGHT_M, type CameraOrientation} from '../pose/orientation';
 import {projectToScreen, type Viewport} from '../pose/projection';
 import {getTrackPoint, toTrackPoint} from './routeTrack';
 
-export const DOT_SPACING_M = 3;
+const DOT_SPACING_M = 3;
 export const DOT_RADIUS_M = 0.42;
 const FADE_START_M = 12;
 const FADE_END_M = 48;

@@ -15,8 +15,8 @@ import {getDeparture, isApproaching, isPromptObsolete, takeTurnPrompts} from './
 import {advanceProgress, hasArrived, isOffRoute} from './routeProgress';
 import {createRouteTrack} from './routeTrack';
 
-export const LOCATION_TIMEOUT_MS = 30_000;
-export const MIN_REROUTE_INTERVAL_MS = 15_000;
+const LOCATION_TIMEOUT_MS = 30_000;
+const MIN_REROUTE_INTERVAL_MS = 15_000;
 /** A less accurate position can neither leave the route nor arrive. */
 export const MAX_USABLE_ACCURACY_M = 25;
 const OFF_ROUTE_SAMPLE_COUNT = 3;

@@ -13,7 +13,7 @@ const OUTLIER_COUNT_TO_RESET = 3;
 /** Some receivers claim an accuracy that no phone has. */
 const MIN_ACCURACY_M = 3;
 
-export function createPositionEstimate(sample: PositionSample): PositionEstimate {
+function createPositionEstimate(sample: PositionSample): PositionEstimate {
   return {...sample, accuracyM: Math.max(sample.accuracyM, MIN_ACCURACY_M), outlierCount: 0};
 }
 

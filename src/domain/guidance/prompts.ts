@@ -4,7 +4,7 @@ import {getRemainingM} from './routeProgress';
 import {getTrackCoordinate} from './routeTrack';
 
 /** About 18 s of walking: enough for GPS error and a prompt that is still being spoken. */
-export const TURN_PROMPT_DISTANCE_M = 25;
+const TURN_PROMPT_DISTANCE_M = 25;
 export const APPROACH_PROMPT_DISTANCE_M = 50;
 /** The stretch whose direction the first prompt names. */
 const DEPARTURE_LENGTH_M = 15;

@@ -3,8 +3,8 @@ import type {RouteProgress, RouteTrack} from '../../models/guidance';
 import {computeLocalDistanceM} from '../geo/planeGeometry';
 import {getTrackPoint, projectOntoSegments, toTrackPoint, type TrackMatch} from './routeTrack';
 
-export const ARRIVAL_DISTANCE_M = 15;
-export const OFF_ROUTE_DISTANCE_M = 25;
+const ARRIVAL_DISTANCE_M = 15;
+const OFF_ROUTE_DISTANCE_M = 25;
 /** With more of the route left, something lies between the user and a destination this near. */
 const MAX_REMAINING_AT_ARRIVAL_M = 40;
 /** Weighs a metre skipped along the route against a metre of offset from it. */

@@ -34,7 +34,7 @@ export function isInsideOutline(point: LocalPoint, outline: Outline): boolean {
 }
 
 /** Returns the distance to the outline's first crossing along `bearingDeg`; Infinity without one. */
-export function castRay(outline: Outline, bearingDeg: number): number {
+function castRay(outline: Outline, bearingDeg: number): number {
   const direction = createPolarPoint(bearingDeg, 1);
   let distanceM = Infinity;
   for (let index = 0; index < outline.length; index++) {

@@ -4,7 +4,7 @@ import type {Circle} from '../../models/geo';
 import type {Api, ApiFailure, ApiResult} from './api';
 import {parseBuildings, parsePlaces, parseRoute, parseSources} from './parseResponses';
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 const MIN_RETRY_AFTER_SECONDS = 1;
 const DEFAULT_RETRY_AFTER_SECONDS = 5;
 const MAX_RETRY_AFTER_SECONDS = 120;

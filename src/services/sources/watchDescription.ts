@@ -11,7 +11,7 @@ import {generateModelIntroduction, readModelIntroduction} from './modelIntroduct
 /** A later reply would replace text that the user is reading. It is cached for the next time. */
 export const MODEL_TIMEOUT_MS = 8000;
 /** The waits between requests while the server reports `hasPendingSources`. */
-export const PENDING_RETRY_DELAYS_MS = [2000, 4000, 8000, 16_000];
+const PENDING_RETRY_DELAYS_MS = [2000, 4000, 8000, 16_000];
 
 export interface PlaceDescription extends BestSource {
   introduction: Introduction;

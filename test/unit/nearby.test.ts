@@ -1,6 +1,4 @@
 import fc from 'fast-check';
-import {formatByteSize} from '../../src/assets/strings/formatByteSize';
-import {formatPastTime} from '../../src/assets/strings/formatPastTime';
 import {computePlaceDistanceM} from '../../src/domain/geo/footprint';
 import {createNearbyTracker} from '../../src/domain/nearby/nearbyPlaces';
 import {createPlaceMatcher} from '../../src/domain/nearby/placeFilter';
@@ -90,25 +88,4 @@ describe('the name filter', () => {
   test.each(['fort anna', '.*z', '[a-z]'])('rejects "Fort Halcyon" for %j', query => {
     expect(createPlaceMatcher({query})(buildPlace({name: 'Fort Halcyon'}))).toBe(false);
   });
-});
-
-describe('formatPastTime', () => {
-  const now = new Date(2027, 0, 1, 0, 10);
-
-  test.each([
-    [new Date(2027, 0, 1, 0, 5), /^today, /],
-    [new Date(2026, 11, 31, 23, 55), /^yesterday, /],
-    [new Date(2026, 11, 30, 23, 55), /30.*2026/],
-  ])('describes %s by calendar day', (date, expectedPattern) => {
-    expect(formatPastTime(date, now)).toMatch(expectedPattern);
-  });
-});
-
-test.each([
-  [1, '1 KB'],
-  [999_000, '999 KB'],
-  [999_600, '1.0 MB'],
-  [12_340_000, '12.3 MB'],
-])('formatByteSize gives %d bytes as %s', (byteCount, expectedText) => {
-  expect(formatByteSize(byteCount)).toBe(expectedText);
 });

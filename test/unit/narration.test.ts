@@ -1,12 +1,12 @@
-import {createSimulation} from '../../../dev/simulation/createSimulation';
+import {createSimulation} from '../../dev/simulation/createSimulation';
 import {
   createTimeline,
   groupParagraphs,
   MAX_UTTERANCE_LENGTH,
-} from '../../../src/domain/narration/timeline';
-import {startGuidance, stopGuidance} from '../../../src/redux/actions/guidanceActions';
-import {refreshPermissions} from '../../../src/redux/actions/permissionActions';
-import {PAUSED_SESSION_TIMEOUT_MS} from '../../../src/redux/effects/narrationEffects';
+} from '../../src/domain/narration/timeline';
+import {startGuidance, stopGuidance} from '../../src/redux/actions/guidanceActions';
+import {refreshPermissions} from '../../src/redux/actions/permissionActions';
+import {PAUSED_SESSION_TIMEOUT_MS} from '../../src/redux/effects/narrationEffects';
 import {
   narrationClosed,
   narrationOpened,
@@ -14,13 +14,13 @@ import {
   narrationPlayed,
   narrationRateChanged,
   narrationSkipped,
-} from '../../../src/redux/slices/narrationSlice';
-import {createAppStore} from '../../../src/redux/store';
-import {FakeSpeech} from '../../fakes/FakeSpeech';
-import {FakeSqlite} from '../../fakes/FakeSqlite';
-import {buildPlace} from '../../support/builders';
-import {buildRoute} from '../../support/routeBuilders';
-import {advanceTime, installFakeTimers} from '../../support/storeHarness';
+} from '../../src/redux/slices/narrationSlice';
+import {createAppStore} from '../../src/redux/store';
+import {FakeSpeech} from '../fakes/FakeSpeech';
+import {FakeSqlite} from '../fakes/FakeSqlite';
+import {buildPlace} from '../support/builders';
+import {buildRoute} from '../support/routeBuilders';
+import {advanceTime, installFakeTimers} from '../support/storeHarness';
 
 const PLACE = buildPlace({name: 'Old Fort'});
 const STORY = 'The fort was built in 1672. It has five bastions.\n\nA gun fires at noon.';

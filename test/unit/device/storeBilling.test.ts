@@ -1,4 +1,4 @@
-import {createStoreBilling, EXPLORER_PRODUCT_ID} from '../../src/services/device/storeBilling';
+import {createStoreBilling, EXPLORER_PRODUCT_ID} from '../../../src/services/device/storeBilling';
 
 function buildPurchase(overrides = {}) {
   return {
