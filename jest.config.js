@@ -23,8 +23,21 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createProject({displayName: 'unit', directories: ['unit']}),
-    createProject({displayName: 'ios', directories: ['screens', 'acceptance'], globalSetup: 'startSeedServer'}),
-    createProject({displayName: 'android', platform: 'android', directories: ['acceptance'], globalSetup: 'startSeedServer'}),
-    createProject({displayName: 'reference', directories: ['reference'], globalSetup: 'startReferenceServer'}),
+    createProject({
+      displayName: 'ios',
+      directories: ['screens', 'acceptance'],
+      globalSetup: 'startSeedServer',
+    }),
+    createProject({
+      displayName: 'android',
+      platform: 'android',
+      directories: ['acceptance'],
+      globalSetup: 'startSeedServer',
+    }),
+    createProject({
+      displayName: 'reference',
+      directories: ['reference'],
+      globalSetup: 'startReferenceServer',
+    }),
   ],
 };
