@@ -2,7 +2,8 @@ import type {Scene} from '../domain/identification/scene';
 import {isCalibrationNeeded} from '../domain/pose/orientation';
 import {useAppSelector} from '../redux/hooks';
 import {selectLacksCameraOrLocation} from '../redux/selectors/selectLacksCameraOrLocation';
-import {type PlacesStatus, selectPlacesStatus} from '../redux/slices/placesSlice';
+import type {PlacesStatus} from '../redux/slices/placesSlice';
+import {useScenePlacesStatus} from './useScenePlacesStatus';
 
 const WEAK_GPS_ACCURACY_M = 25;
 
@@ -12,7 +13,7 @@ export type CameraStatus =
 /** Returns the most pressing of the Camera screen's conditions; `ready` when there is none. */
 export function useCameraStatus(scene: Scene | null, headingAccuracyDeg: number): CameraStatus {
   const lacksPermission = useAppSelector(selectLacksCameraOrLocation);
-  const placesStatus = useAppSelector(selectPlacesStatus);
+  const placesStatus = useScenePlacesStatus(scene);
   if (lacksPermission) {
     return 'permission';
   }

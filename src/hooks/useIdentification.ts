@@ -8,10 +8,9 @@ import type {Scene} from '../domain/identification/scene';
 import type {Target} from '../domain/identification/target';
 import type {CameraOrientation} from '../domain/pose/orientation';
 import type {PlaceSelection} from '../models/place';
-import {useAppSelector} from '../redux/hooks';
-import {selectPlacesStatus} from '../redux/slices/placesSlice';
 import type {OrientationTracking} from './useCameraOrientation';
 import {useDistanceFormatter} from './useDistanceFormatter';
+import {useScenePlacesStatus} from './useScenePlacesStatus';
 
 const ALTERNATIVE_COUNT = 2;
 const MISS_DURATION_MS = 5000;
@@ -32,7 +31,7 @@ export function useIdentification(
   const {t} = useTranslation();
   const {haptics} = useServices();
   const formatDistance = useDistanceFormatter();
-  const placesStatus = useAppSelector(selectPlacesStatus);
+  const placesStatus = useScenePlacesStatus(scene);
   // An object, so that the same message after another tap restarts the timer.
   const [miss, setMiss] = useState<{message: string} | null>(null);
 

@@ -1,9 +1,9 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {computeDistanceM} from '../domain/geo/sphere';
 import {buildBuildingGrid, type BuildingGrid} from '../domain/identification/buildingGrid';
 import {buildScene, type Scene} from '../domain/identification/scene';
 import type {SteppedTask} from '../domain/steppedTask';
-import type {Place} from '../models/place';
+import type {Building, Place} from '../models/place';
 import type {PositionSample} from '../models/pose';
 import {useAppSelector} from '../redux/hooks';
 import {selectBuildings, selectPlaces} from '../redux/slices/placesSlice';
@@ -15,6 +15,7 @@ const MIN_POSITION_CHANGE_M = 1;
 const MIN_ACCURACY_CHANGE_M = 3;
 /** Farther from the user, a scene that is being replaced would give wrong answers meanwhile. */
 const MAX_SCENE_OFFSET_M = 100;
+const NO_BUILDINGS: readonly Building[] = [];
 
 interface SceneInput {
   position: PositionSample | null;
@@ -45,9 +46,15 @@ export function useScene(): Scene | null {
     (first, second) => !isActive || isSamePosition(first, second),
   );
   const places = useAppSelector(selectPlaces);
-  const grid = useSteppedResult(useAppSelector(selectBuildings), buildBuildingGrid);
+  const buildings = useAppSelector(selectBuildings);
+  // Indexing the buildings takes as long as a scene, so it waits for the first labels.
+  const [hasLabels, setHasLabels] = useState(false);
+  const grid = useSteppedResult(hasLabels ? buildings : NO_BUILDINGS, buildBuildingGrid);
   const input = useMemo(() => ({position, places, grid}), [position, places, grid]);
   const scene = useSteppedResult<SceneInput, Scene | null>(input, buildSceneIfLocated);
+  if (!hasLabels && scene && scene.targets.length > 0) {
+    setHasLabels(true);
+  }
   const isCurrent =
     position && scene && computeDistanceM(position, scene.position) <= MAX_SCENE_OFFSET_M;
   return isCurrent ? scene : null;

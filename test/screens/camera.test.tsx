@@ -216,6 +216,21 @@ describe('status', () => {
     expect(CONDITIONS.filter(({text}) => screen.queryByText(text))).toEqual([condition]);
   });
 
+  test('never says that there are no places while the first labels are computed', async () => {
+    const onRender = jest.fn();
+    const app = await renderApp({
+      device: {...VIEWPOINTS.memorial, hasPositionSignal: false},
+      onRender,
+    });
+    onRender.mockClear().mockImplementation(() => screen.queryByText(/^No named places/) !== null);
+
+    await app.updateDevice({hasPositionSignal: true});
+    await waitForCandidate('Harbour Memorial');
+
+    expect(onRender).not.toHaveReturnedWith(true);
+    onRender.mockReset();
+  });
+
   test('an area without map data has its own line', async () => {
     await renderApp({device: VIEWPOINTS.uncovered});
     expect(await screen.findByText('Yonder has no map data here yet')).toBeOnTheScreen();

@@ -1,15 +1,12 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {VIEWPOINTS} from '../../dev/seed/viewpoints';
-import {pressButton} from '../support/browsingActions';
+import {performGesture, pressButton} from '../support/browsingActions';
 import {pressPlaceAction} from '../support/explorerActions';
 import {renderApp} from '../support/renderApp';
 
-const renderExplorerApp = (device = {}) =>
-  renderApp({isExplorer: true, device: {...VIEWPOINTS.pier, ...device}});
-
 describe('narration', () => {
   async function startListening() {
-    const app = await renderExplorerApp();
+    const app = await renderApp({isExplorer: true, device: VIEWPOINTS.pier});
     await pressPlaceAction('Fort Halcyon', 'Listen');
     await screen.findByRole('button', {name: 'Pause'});
     const {speech} = app.services;
@@ -34,6 +31,14 @@ describe('narration', () => {
     await pressButton('Speed 1.5×');
     await pressButton('Forward 15 seconds');
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: /^0:15 of 0:3\d$/});
+  });
+
+  test('a drag to the end of the seek bar finishes the story', async () => {
+    const {speech} = await startListening();
+    fireEvent(screen.getByRole('adjustable'), 'layout', {nativeEvent: {layout: {width: 300}}});
+    await performGesture('seek', {x: 300});
+    expect(speech.current).toBeNull();
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: /^(.+) of \1$/});
   });
 
   test('a missing voice is explained, and the text stays readable', async () => {

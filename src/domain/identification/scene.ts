@@ -13,6 +13,8 @@ const DISTANCE_BAND_M = 50;
 /** What surrounds one position. Aiming and labels only read it. */
 export interface Scene {
   position: PositionSample;
+  /** The places that it was built from, in range or not. */
+  places: readonly Place[];
   /** Smallest first. */
   containingAreas: Target[];
   /** Squares and parks whose edge is within the position's error; they are also in `targets`. */
@@ -56,5 +58,12 @@ export function* buildScene(
   const targets = nearestBand
     .filter(target => !containingAreas.includes(target))
     .concat(...otherBands);
-  return {position, containingAreas, adjacentAreas, targets, viewpointCount: viewpoints.length};
+  return {
+    position,
+    places,
+    containingAreas,
+    adjacentAreas,
+    targets,
+    viewpointCount: viewpoints.length,
+  };
 }
