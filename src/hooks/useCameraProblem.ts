@@ -3,10 +3,10 @@ import {useServices} from '../context/ServicesContext';
 import {requestPermission} from '../redux/actions/permissionActions';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {selectCameraPermission} from '../redux/slices/permissionsSlice';
-import type {LocationProblemView} from './useLocationProblem';
+import type {PermissionProblemView} from './useLocationProblem';
 
 /** Describes a missing camera permission and how to grant it. */
-export function useCameraProblem(): LocationProblemView {
+export function useCameraProblem(): PermissionProblemView {
   const {t} = useTranslation();
   const {permissions} = useServices();
   const dispatch = useAppDispatch();

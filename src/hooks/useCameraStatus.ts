@@ -1,14 +1,14 @@
 import type {Scene} from '../domain/identification/scene';
 import {isCalibrationNeeded} from '../domain/pose/orientation';
+import type {AreaStatus} from '../models/area';
 import {useAppSelector} from '../redux/hooks';
 import {selectLacksCameraOrLocation} from '../redux/selectors/selectLacksCameraOrLocation';
-import type {PlacesStatus} from '../redux/slices/placesSlice';
 import {useScenePlacesStatus} from './useScenePlacesStatus';
 
 const WEAK_GPS_ACCURACY_M = 25;
 
 export type CameraStatus =
-  'permission' | 'calibration' | 'locating' | PlacesStatus | 'noPlaces' | 'weakGps';
+  'permission' | 'calibration' | 'locating' | AreaStatus | 'noPlaces' | 'weakGps';
 
 /** Returns the most pressing of the Camera screen's conditions; `ready` when there is none. */
 export function useCameraStatus(scene: Scene | null, headingAccuracyDeg: number): CameraStatus {

@@ -9,7 +9,7 @@ interface Remedy {
   onPress(): void;
 }
 
-export interface LocationProblemView {
+export interface PermissionProblemView {
   title: string;
   description: string;
   /** The most direct remedy first. */
@@ -17,7 +17,7 @@ export interface LocationProblemView {
 }
 
 /** Describes why there is no position and how to get one; null when nothing is wrong. */
-export function useLocationProblem(): LocationProblemView | null {
+export function useLocationProblem(): PermissionProblemView | null {
   const {t} = useTranslation();
   const {permissions} = useServices();
   const dispatch = useAppDispatch();

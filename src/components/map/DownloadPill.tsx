@@ -13,8 +13,7 @@ import {useIsConnected} from '../../hooks/useIsConnected';
 import type {MapNavigation} from '../../hooks/useMapNavigation';
 import {createThemedStyles, useTheme} from '../../hooks/useTheme';
 import type {Circle} from '../../models/geo';
-import {getStoredAreas} from '../../redux/actions/cacheActions';
-import {downloadArea} from '../../redux/actions/downloadActions';
+import {downloadArea, getDownloadedCircles} from '../../redux/actions/downloadActions';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectDownloadProgress} from '../../redux/slices/downloadSlice';
 import {AppText} from '../common/AppText';
@@ -26,9 +25,7 @@ function useDownloadedCircles(isDownloading: boolean): Circle[] {
   const [circles, setCircles] = useState<Circle[]>([]);
   useEffect(() => {
     if (!isDownloading) {
-      dispatch(getStoredAreas()).then(areas =>
-        setCircles(areas.filter(area => area.isDownload).map(area => area.circle)),
-      );
+      dispatch(getDownloadedCircles()).then(setCircles);
     }
   }, [dispatch, isDownloading]);
   return circles;

@@ -20,6 +20,9 @@ export function clampDownloadCircle({center, radiusM}: Circle): Circle {
 
 /** Returns building queries that together cover `circle`. */
 export function planBuildingQueries({center, radiusM}: Circle): Circle[] {
+  if (radiusM <= BUILDING_QUERY_RADIUS_M) {
+    return [{center, radiusM: BUILDING_QUERY_RADIUS_M}];
+  }
   const frame = createLocalFrame(center);
   const maxCellIndex = Math.round(radiusM / CELL_SIZE_M);
   const cellOffsetsM = Array.from(

@@ -1,6 +1,7 @@
 import {i18n} from '../../assets/strings/i18n';
 import type {Circle} from '../../models/geo';
 import {downloadAreaContent} from '../../services/areas/downloadAreaContent';
+import {readDownloadedCircles} from '../../services/storage/downloadRecords';
 import {downloadEnded, downloadProgressed, selectDownloadProgress} from '../slices/downloadSlice';
 import {noticeShown} from '../slices/noticeSlice';
 import type {AppThunk} from '../store';
@@ -19,4 +20,8 @@ export function downloadArea(circle: Circle): AppThunk<Promise<void>> {
     const message = i18n.t(`storage.download.${outcome}`);
     dispatch(noticeShown({message}));
   };
+}
+
+export function getDownloadedCircles(): AppThunk<Promise<Circle[]>> {
+  return (_dispatch, _getState, {cache}) => readDownloadedCircles(cache);
 }

@@ -2,11 +2,9 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {AreaStatus} from '../../models/area';
 import type {Building, Place} from '../../models/place';
 
-export type PlacesStatus = AreaStatus;
-
 /** What surrounds the user. The arrays are unsorted, and an unchanged item keeps its identity. */
 interface PlacesState {
-  status: PlacesStatus;
+  status: AreaStatus;
   places: readonly Place[];
   buildings: readonly Building[];
 }

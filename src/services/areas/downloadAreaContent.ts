@@ -3,12 +3,14 @@ import {
   planBuildingQueries,
   selectNotablePlaces,
 } from '../../domain/area/downloadPlan';
+import {snapCircle} from '../../domain/geo/circle';
 import type {Circle} from '../../models/geo';
 import type {ApiFailure} from '../api/api';
 import type {Services} from '../services';
 import {fetchSources} from '../sources/fetchSources';
 import {writeArea} from '../storage/areaCache';
 import type {CacheDatabase} from '../storage/CacheDatabase';
+import {writeDownloadedCircle} from '../storage/downloadRecords';
 import {writeSources} from '../storage/sourceCache';
 import {type AreaLayer, BUILDING_LAYER, fetchArea, PLACE_LAYER} from './areaLayers';
 
@@ -98,7 +100,8 @@ export async function downloadAreaContent(
     return getStepOutcome(isStored, result.value.isPartial);
   }
 
-  const circle = clampDownloadCircle(requestedCircle);
+  // The map's centre may be the user's position, so only the snapped circle is planned and stored.
+  const circle = snapCircle(clampDownloadCircle(requestedCircle));
   const places = await downloadLayer(PLACE_LAYER, {...circle, radiusM: PLACE_LAYER.fullRadiusM});
   if (isFailure(places.outcome)) {
     return places.outcome;
@@ -108,5 +111,10 @@ export async function downloadAreaContent(
     ...selectNotablePlaces(places.items, circle).map(place => () => downloadSources(place.id)),
   ];
   const outcome = await runSteps(steps, onProgress);
-  return outcome === 'complete' ? places.outcome : outcome;
+  if (outcome !== 'complete') {
+    return outcome;
+  }
+  return places.outcome === 'complete'
+    ? getStepOutcome(await writeDownloadedCircle(cache, circle), false)
+    : places.outcome;
 }

@@ -16,7 +16,12 @@ export const CACHE_MIGRATIONS = [
      is_download INTEGER NOT NULL,
      items TEXT NOT NULL
    );
-   CREATE TABLE sources (
+   CREATE TABLE downloads (
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    radius_m REAL NOT NULL
+  );
+  CREATE TABLE sources (
      place_id TEXT PRIMARY KEY,
      language TEXT NOT NULL,
      fetched_at INTEGER NOT NULL,

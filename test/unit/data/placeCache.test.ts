@@ -1,4 +1,5 @@
 import {planBuildingQueries} from '../../../src/domain/area/downloadPlan';
+import {snapCircle} from '../../../src/domain/geo/circle';
 import {offsetCoordinate} from '../../../src/domain/geo/localFrame';
 import {computeDistanceM} from '../../../src/domain/geo/sphere';
 import {
@@ -6,7 +7,7 @@ import {
   createSurroundingsLoader,
   getCacheSizeBytes,
 } from '../../../src/redux/actions/cacheActions';
-import {downloadArea} from '../../../src/redux/actions/downloadActions';
+import {downloadArea, getDownloadedCircles} from '../../../src/redux/actions/downloadActions';
 import {retryPlaces} from '../../../src/redux/actions/placeActions';
 import {loadBestSource} from '../../../src/redux/actions/sourceActions';
 import {selectDownloadProgress} from '../../../src/redux/slices/downloadSlice';
@@ -283,6 +284,19 @@ describe('downloading an area', () => {
     expect((await app.store.dispatch(loadBestSource(NEAR))).text).toBe(buildSource().text);
   });
 
+  test('only the snapped circle counts as downloaded, not the wider one of places', async () => {
+    const app = await launch();
+    await app.dispatch(downloadArea({...CIRCLE, center: buildCoordinate(37, 81)}));
+    expect(await app.store.dispatch(getDownloadedCircles())).toEqual([snapCircle(CIRCLE)]);
+  });
+
+  test('an interrupted download does not count as downloaded', async () => {
+    const app = await launch();
+    app.api.fetchSources = async () => ({kind: 'unreachable'});
+    await app.dispatch(downloadArea(CIRCLE));
+    expect(await app.store.dispatch(getDownloadedCircles())).toEqual([]);
+  });
+
   test('a later refresh of the same circle does not make it expire', async () => {
     const app = await launchAndDownload();
     jest.setSystemTime(Date.now() + 2 * DAY_MS);
@@ -330,13 +344,16 @@ describe('downloading an area', () => {
     expect(app.select(selectNotice).message).toMatch(/Free up some space/);
   });
 
-  test.each([700, 1800, 3000])('building queries cover the edge of a %d m circle', radiusM => {
-    const queries = planBuildingQueries({center: ORIGIN, radiusM});
-    const uncoveredPoints = Array.from({length: 72}, (_, index) =>
-      offsetCoordinate(ORIGIN, index * 5, radiusM),
-    ).filter(point =>
-      queries.every(query => computeDistanceM(point, query.center) > query.radiusM),
-    );
-    expect(uncoveredPoints).toEqual([]);
-  });
+  test.each([700, 1200, 1800, 3000, 3400])(
+    'building queries cover the edge of a %d m circle',
+    radiusM => {
+      const queries = planBuildingQueries({center: ORIGIN, radiusM});
+      const uncoveredPoints = Array.from({length: 72}, (_, index) =>
+        offsetCoordinate(ORIGIN, index * 5, radiusM),
+      ).filter(point =>
+        queries.every(query => computeDistanceM(point, query.center) > query.radiusM),
+      );
+      expect(uncoveredPoints).toEqual([]);
+    },
+  );
 });
