@@ -316,6 +316,12 @@ describe('containing areas', () => {
     expect(rankNames({places: [SQUARE, statue]})).toEqual(['square', 'statue']);
   });
 
+  test('a tenant of a building outside the area ranks below the area', () => {
+    const buildings = [buildBuilding(buildBoundsAhead(60))];
+    const places = [SQUARE, buildStatue('museum', 0, 70)];
+    expect(rankNames({places, buildings})).toEqual(['square', 'museum']);
+  });
+
   test('the area that contains the user is no target for a label', () => {
     expect(buildTestScene({places: [SQUARE]}).targets).toEqual([]);
   });

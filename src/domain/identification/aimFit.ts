@@ -71,7 +71,7 @@ export function isLargeEnough(target: Target, scene: Scene): boolean {
  * the camera does not point at what stands in front of that part.
  */
 export function isUnderReticle(target: Target, aim: Aim, scene: Scene): boolean {
-  if (isPeak(target.place) && aim.pitchDeg < MIN_PEAK_PITCH_DEG) {
+  if (target.isIndoors || (isPeak(target.place) && aim.pitchDeg < MIN_PEAK_PITCH_DEG)) {
     return false;
   }
   const isRegionUnderReticle = (region: VisibleRegion): boolean =>

@@ -1,4 +1,4 @@
-import type {LocalFrame, LocalPoint} from '../../models/geo';
+import type {LatLon, LocalFrame, LocalPoint} from '../../models/geo';
 import type {Building} from '../../models/place';
 import {createLocalFrame, toLocalPoint} from '../geo/localFrame';
 import {toCoordinate} from '../geo/sphere';
@@ -14,8 +14,10 @@ const KEYS_PER_COLUMN = 2 ** 15;
 export interface Obstacle {
   id: string;
   heightM: number;
-  ring: LocalPoint[];
-  /** A circle around `ring`, which most rays miss. */
+  polygon: LatLon[];
+  /** `polygon` in the grid's frame, once `getObstacleRing` has needed it. */
+  ring: LocalPoint[] | null;
+  /** A circle around the polygon, which most rays miss. */
   center: LocalPoint;
   radiusM: number;
 }
@@ -40,22 +42,29 @@ export function getCellIndex(coordinateM: number): number {
   return Math.floor(coordinateM / CELL_SIZE_M);
 }
 
+/** Most buildings are occluded by nearer ones, so their rings are never projected or held. */
+export function getObstacleRing({frame}: BuildingGrid, obstacle: Obstacle): LocalPoint[] {
+  obstacle.ring ??= obstacle.polygon.map(vertex => toLocalPoint(frame, vertex[0], vertex[1]));
+  return obstacle.ring;
+}
+
 function insertBuilding(grid: BuildingGrid, {id, polygon, heightM}: Building): void {
-  const ring = polygon.map(vertex => toLocalPoint(grid.frame, vertex[0], vertex[1]));
   let westM = Infinity;
   let southM = Infinity;
   let eastM = -Infinity;
   let northM = -Infinity;
-  for (let index = 1; index < ring.length; index++) {
-    westM = Math.min(westM, ring[index].eastM);
-    eastM = Math.max(eastM, ring[index].eastM);
-    southM = Math.min(southM, ring[index].northM);
-    northM = Math.max(northM, ring[index].northM);
+  for (let index = 1; index < polygon.length; index++) {
+    const vertex = toLocalPoint(grid.frame, polygon[index][0], polygon[index][1]);
+    westM = Math.min(westM, vertex.eastM);
+    eastM = Math.max(eastM, vertex.eastM);
+    southM = Math.min(southM, vertex.northM);
+    northM = Math.max(northM, vertex.northM);
   }
   const obstacle: Obstacle = {
     id,
     heightM: heightM ?? DEFAULT_BUILDING_HEIGHT_M,
-    ring,
+    polygon,
+    ring: null,
     center: {eastM: (westM + eastM) / 2, northM: (southM + northM) / 2},
     radiusM: Math.hypot(eastM - westM, northM - southM) / 2,
   };

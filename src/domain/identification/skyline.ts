@@ -13,6 +13,7 @@ import {
   CELL_SIZE_M,
   getCellIndex,
   getCellKey,
+  getObstacleRing,
   type Obstacle,
 } from './buildingGrid';
 
@@ -40,9 +41,9 @@ export function findContainingBuilding(
   return grid.cells
     .get(getCellKey(getCellIndex(point.eastM), getCellIndex(point.northM)))
     ?.obstacles.find(
-      ({ring, center, radiusM}) =>
-        computeLocalDistanceM(point, center) <= radiusM &&
-        intersectRing(point, NORTH, ring).count % 2 === 1,
+      obstacle =>
+        computeLocalDistanceM(point, obstacle.center) <= obstacle.radiusM &&
+        intersectRing(point, NORTH, getObstacleRing(grid, obstacle)).count % 2 === 1,
     );
 }
 
@@ -54,6 +55,7 @@ function computeCellExitM(originM: number, direction: number, index: number): nu
 
 /** Returns the walls above `minHeightM` that the ray meets within `maxDistanceM`, nearest first. */
 function findWalls(
+  grid: BuildingGrid,
   obstacles: Obstacle[],
   origin: LocalPoint,
   direction: LocalPoint,
@@ -62,8 +64,9 @@ function findWalls(
 ): Occluder[] {
   const walls: Occluder[] = [];
   for (let index = 0; index < obstacles.length; index++) {
-    const {id, heightM, ring, center, radiusM} = obstacles[index];
+    const {id, heightM, center, radiusM} = obstacles[index];
     if (heightM > minHeightM && computeAcrossDistanceM(origin, direction, center) <= radiusM) {
+      const ring = getObstacleRing(grid, obstacles[index]);
       const {distanceM, count} = intersectRing(origin, direction, ring);
       // A building that contains the viewpoint is a roof or a position error, and is ignored.
       if (distanceM <= maxDistanceM && count % 2 === 0) {
@@ -88,7 +91,14 @@ function traceRay(grid: BuildingGrid, origin: LocalPoint, direction: LocalPoint)
     const exitM = Math.min(columnExitM, rowExitM);
     const occludedHeightM = CAMERA_HEIGHT_M + maxSlope * entryM;
     if (cell && cell.maxHeightM > occludedHeightM) {
-      for (const wall of findWalls(cell.obstacles, origin, direction, occludedHeightM, exitM)) {
+      for (const wall of findWalls(
+        grid,
+        cell.obstacles,
+        origin,
+        direction,
+        occludedHeightM,
+        exitM,
+      )) {
         if (wall.slope > maxSlope) {
           maxSlope = wall.slope;
           occluders.push(wall);

@@ -35,6 +35,8 @@ export interface Target {
   /** From every viewpoint. */
   regions: VisibleRegion[];
   isOccluded: boolean;
+  /** A node within a building, such as a museum on one floor: only the building shows. */
+  isIndoors: boolean;
 }
 
 export interface Observer {
@@ -61,9 +63,9 @@ export function isPeak(place: Place): boolean {
   return place.featureType === 'Peak';
 }
 
-function findOwnBuildingId(place: Place, grid: BuildingGrid | null): string | undefined {
+function findEnclosingBuildingId(place: Place, grid: BuildingGrid | null): string | undefined {
   return place.polygon || !grid
-    ? place.id
+    ? undefined
     : findContainingBuilding(grid, toLocalPoint(grid.frame, place.lat, place.lon))?.id;
 }
 
@@ -92,8 +94,9 @@ export function createTarget(place: Place, {frame, viewpoints, grid}: Observer):
   const silhouette = hasOutline
     ? sampleSilhouette(outline, sector)
     : {points: [center], stepDeg: (2 * Math.atan2(halfWidthM, distanceM)) / RADIANS_PER_DEGREE};
+  const enclosingBuildingId = findEnclosingBuildingId(place, grid);
   const regions = findVisibleRegions(
-    {silhouette, heightM, ownBuildingId: findOwnBuildingId(place, grid)},
+    {silhouette, heightM, ownBuildingId: enclosingBuildingId ?? place.id},
     // Terrain is unknown, so nothing says how far a peak rises above the roofs.
     isPeak(place) ? viewpoints.map(({offset}) => ({offset, skyline: null})) : viewpoints,
   );
@@ -104,5 +107,14 @@ export function createTarget(place: Place, {frame, viewpoints, grid}: Observer):
     distanceM: centerDistanceM,
     heightM: isOpenGround(place) ? 0 : heightM,
   };
-  return {place, distanceM, anchor, outline, sector, regions, isOccluded: regions.length === 0};
+  return {
+    place,
+    distanceM,
+    anchor,
+    outline,
+    sector,
+    regions,
+    isOccluded: regions.length === 0,
+    isIndoors: enclosingBuildingId !== undefined,
+  };
 }
