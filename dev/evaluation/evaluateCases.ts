@@ -2,11 +2,11 @@ import {snapCircle} from '../../src/domain/geo/circle';
 import {buildBuildingGrid} from '../../src/domain/identification/buildingGrid';
 import {rankCandidates} from '../../src/domain/identification/rankCandidates';
 import {buildScene} from '../../src/domain/identification/scene';
-import {runToCompletion} from '../../src/domain/steppedTask';
 import type {Coordinate} from '../../src/models/geo';
 import type {PoseSample} from '../../src/models/pose';
 import type {Api} from '../../src/services/api/api';
 import {type AreaLayer, BUILDING_LAYER, PLACE_LAYER} from '../../src/services/areas/areaLayers';
+import {runToCompletion} from './runToCompletion';
 
 type CasePose = Omit<PoseSample, 'at'>;
 

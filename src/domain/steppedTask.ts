@@ -15,14 +15,6 @@ export function* forEachInSteps<Item>(
   }
 }
 
-export function runToCompletion<Result>(task: SteppedTask<Result>): Result {
-  let step = task.next();
-  while (!step.done) {
-    step = task.next();
-  }
-  return step.value;
-}
-
 /** Advances `task` for one slice, and returns its last step. */
 export function runSlice<Result>(task: SteppedTask<Result>): IteratorResult<void, Result> {
   const deadlineMs = performance.now() + SLICE_DURATION_MS;

@@ -19,6 +19,7 @@ export class FakeBilling implements Billing {
   ownership: 'notOwned' | 'pending' | 'purchased' = 'notOwned';
   isAcknowledged = false;
 
+  private readonly unansweredCalls: (() => void)[] = [];
   private readonly listeners = new Set<(purchase: CompletedPurchase) => void>();
   private readonly purchase: CompletedPurchase = {
     status: 'purchased',
@@ -55,6 +56,11 @@ export class FakeBilling implements Billing {
     this.listeners.forEach(listener => listener(this.purchase));
   }
 
+  /** Fails the calls that `timeout` left open, which clears their callers' timers. */
+  failUnansweredCalls(): void {
+    this.unansweredCalls.splice(0).forEach(failCall => failCall());
+  }
+
   private processPayment(): BillingResult {
     if (this.outcome === 'decline' || this.outcome === 'cancel') {
       return {status: this.outcome === 'decline' ? 'declined' : 'cancelled'};
@@ -69,7 +75,7 @@ export class FakeBilling implements Billing {
 
   private respond<Value>(getValue: () => Value, unreachableValue: Value): Promise<Value> {
     if (this.outcome === 'timeout') {
-      return new Promise(() => {});
+      return new Promise(resolve => this.unansweredCalls.push(() => resolve(unreachableValue)));
     }
     return Promise.resolve(this.outcome === 'unreachable' ? unreachableValue : getValue());
   }

@@ -9,6 +9,11 @@ import {FakeSpeech} from '../fakes/FakeSpeech';
 import {FakeSqlite} from '../fakes/FakeSqlite';
 import {PHONE_METRICS} from './phoneMetrics';
 
+const simulations = [];
+
+// A pending timeout would keep the test process from exiting.
+afterEach(() => simulations.splice(0).forEach(({billing}) => billing.failUnansweredCalls()));
+
 async function launchApp(services, onRender) {
   // Sensors and a real server update the app at any time, which no act() can enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -39,6 +44,7 @@ export async function renderApp({
     speech: new FakeSpeech(),
     sqlite: new FakeSqlite(),
   });
+  simulations.push(simulation);
   // The drawing is thousands of elements that no query needs.
   simulation.services.camera.CameraView = () => null;
   await applyPreset(simulation, preset);

@@ -1,10 +1,10 @@
+import {runToCompletion} from '../../dev/evaluation/runToCompletion';
 import {computeAttitude} from '../../dev/simulation/computeAttitude';
 import {buildBuildingGrid} from '../../src/domain/identification/buildingGrid';
 import {rankCandidates} from '../../src/domain/identification/rankCandidates';
 import {buildScene} from '../../src/domain/identification/scene';
 import {computeCameraOrientation} from '../../src/domain/pose/orientation';
 import {createViewport} from '../../src/domain/pose/projection';
-import {runToCompletion} from '../../src/domain/steppedTask';
 import {buildPlace, buildRectangle, ORIGIN} from './builders';
 
 export const VIEWPORT = createViewport(390, 844, 67);
