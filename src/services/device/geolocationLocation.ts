@@ -51,6 +51,7 @@ export function createGeolocationLocation(
 ): Location {
   const watches = new Set<PositionWatch>();
   let watchId = 0;
+  let nativeState: 'stopped' | 'starting' | 'running' = 'stopped';
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
   function cancelRestart(): void {
@@ -61,6 +62,7 @@ export function createGeolocationLocation(
   function handleSample(sample: PositionSample): void {
     cancelRestart();
     watches.forEach(watch => watch.onSample(sample));
+    confirmNativeStart();
   }
 
   /** Android checks location services only when a watch starts, and never resumes a failed one. */
@@ -72,27 +74,46 @@ export function createGeolocationLocation(
     if (SERVICES_DISABLED_MESSAGES.includes(message)) {
       watches.forEach(watch => watch.onServicesDisabled());
     }
+    confirmNativeStart();
   }
 
   function startNativeWatch(): void {
     const handlePosition = createPositionHandler(handleSample);
+    nativeState = 'starting';
     watchId = geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
   }
 
   function stopNativeWatch(): void {
     cancelRestart();
+    nativeState = 'stopped';
     geolocation.clearWatch(watchId);
+  }
+
+  /**
+   * Android starts a watch asynchronously, and a stop before that leaves the GPS on for good. So a
+   * watch is stopped only after its first sample or error.
+   */
+  function stopUnusedNativeWatch(): void {
+    if (watches.size === 0 && nativeState === 'running') {
+      stopNativeWatch();
+    }
+  }
+
+  function confirmNativeStart(): void {
+    if (nativeState === 'starting') {
+      nativeState = 'running';
+      stopUnusedNativeWatch();
+    }
   }
 
   function addWatch(watch: PositionWatch): Unsubscribe {
     watches.add(watch);
-    if (watches.size === 1) {
+    if (nativeState === 'stopped') {
       startNativeWatch();
     }
     return () => {
-      if (watches.delete(watch) && watches.size === 0) {
-        stopNativeWatch();
-      }
+      watches.delete(watch);
+      stopUnusedNativeWatch();
     };
   }
 

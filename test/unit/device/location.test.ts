@@ -76,6 +76,7 @@ describe('the position', () => {
   test('keeps one native watch until the last watch stops', () => {
     const {geolocation, startWatch} = createLocation();
     const [first, second] = [startWatch(), startWatch()];
+    geolocation.activeWatch.emitPosition(buildPosition());
 
     first.stop();
     expect(geolocation.activeWatch).not.toBeNull();
@@ -83,6 +84,15 @@ describe('the position', () => {
 
     expect(geolocation.activeWatch).toBeNull();
     expect(geolocation.watchPosition).toHaveBeenCalledTimes(1);
+  });
+
+  test('a watch that is stopped while it starts ends at its first sample', () => {
+    const {geolocation, startWatch} = createLocation();
+    startWatch().stop();
+
+    geolocation.activeWatch.emitPosition(buildPosition());
+
+    expect(geolocation.activeWatch).toBeNull();
   });
 
   test('resumes after location services were switched off', () => {
