@@ -16,6 +16,8 @@ CREATE TABLE extracts (
     -- Subtracted from the file's negative ids to make them unique; null if it has none.
     negative_id_offset bigint,
     is_on_demand boolean NOT NULL,
+    -- The version that the latest import of this extract produced.
+    dataset_version bigint NOT NULL DEFAULT 0,
     imported_at timestamptz NOT NULL DEFAULT now()
 );
 
@@ -73,5 +75,6 @@ CREATE TABLE buildings (
     height_m real,
     is_clipped boolean NOT NULL
 );
-CREATE INDEX buildings_outline_index ON buildings USING gist (outline);
+-- SP-GiST fills in a third of GiST's time.
+CREATE INDEX buildings_outline_index ON buildings USING spgist (outline);
 CREATE INDEX buildings_extract_id_index ON buildings (extract_id);

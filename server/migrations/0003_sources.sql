@@ -50,6 +50,7 @@ CREATE TABLE nps_entries (
     url text NOT NULL,
     location geography NOT NULL
 );
+CREATE INDEX nps_entries_location_index ON nps_entries USING gist (location);
 
 CREATE TABLE nps_boundaries (
     park_code text PRIMARY KEY,
@@ -62,6 +63,8 @@ CREATE INDEX nps_boundaries_boundary_index ON nps_boundaries USING gist (boundar
 CREATE TABLE nps_status (
     is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
     catalog_fetched_at timestamptz,
+    -- The service has refused NPS_API_KEY since the last import of the catalogue.
+    is_key_rejected boolean NOT NULL DEFAULT false,
     -- Null when entries or boundaries changed after the last match.
     matched_dataset_version bigint
 );

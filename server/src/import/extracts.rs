@@ -63,7 +63,7 @@ pub async fn register_extract(
     // The first file with negative ids keeps them. Each further one gets a range of its own.
     let negative_id_offset = sqlx::query_scalar!(
         "UPDATE extracts
-         SET bounds = $2, imported_at = now(),
+         SET bounds = $2, imported_at = now(), dataset_version = (SELECT version FROM dataset_version),
              negative_id_offset = CASE WHEN $3 THEN coalesce(
                  negative_id_offset, (SELECT max(negative_id_offset) + $4 FROM extracts), 0
              ) ELSE negative_id_offset END

@@ -15,6 +15,9 @@ pub const SIMPLIFICATION_TOLERANCE_M: f64 = 1.0;
 /// The tolerance for a wall or a plinth is less than a metre, and for a national park more.
 const THIN_SHAPE_TOLERANCE_RATIO: f64 = 1.0 / 6.0;
 const LARGE_SHAPE_TOLERANCE_RATIO: f64 = 1.0 / 500.0;
+/// A park along a canal or a trail is thin, yet at 1 m it has as many vertices as a thousand places.
+const LONG_PERIMETER_M: f64 = 100_000.0;
+const LONG_SHAPE_TOLERANCE_M: f64 = 5.0;
 const MIN_POLYGON_AREA_M2: f64 = 0.1;
 
 pub struct Footprint {
@@ -88,9 +91,18 @@ fn widen_lines(lines: &MultiLineString, width_m: f64) -> MultiPolygon {
 }
 
 fn simplify_polygons(polygons: &MultiPolygon) -> Vec<Polygon> {
+    let perimeter_m: f64 = polygons
+        .iter()
+        .map(|polygon| Euclidean.length(polygon.exterior()))
+        .sum();
+    let base_tolerance_m = if perimeter_m < LONG_PERIMETER_M {
+        SIMPLIFICATION_TOLERANCE_M
+    } else {
+        LONG_SHAPE_TOLERANCE_M
+    };
     let simplified: MultiPolygon = polygons
         .iter()
-        .map(|polygon| polygon.simplify(choose_tolerance_m(polygon)))
+        .map(|polygon| polygon.simplify(choose_tolerance_m(polygon, base_tolerance_m)))
         .collect();
     // The validity check is quadratic, and the repair is not.
     let is_small_and_valid = matches!(&simplified.0[..],
@@ -102,11 +114,11 @@ fn simplify_polygons(polygons: &MultiPolygon) -> Vec<Polygon> {
     }
 }
 
-fn choose_tolerance_m(polygon: &Polygon) -> f64 {
+fn choose_tolerance_m(polygon: &Polygon, base_tolerance_m: f64) -> f64 {
     let perimeter_m = Euclidean.length(polygon.exterior());
     let thickness_m = 2.0 * polygon.unsigned_area() / perimeter_m.max(f64::EPSILON);
     (thickness_m * THIN_SHAPE_TOLERANCE_RATIO)
-        .min(SIMPLIFICATION_TOLERANCE_M)
+        .min(base_tolerance_m)
         .max(thickness_m * LARGE_SHAPE_TOLERANCE_RATIO)
 }
 

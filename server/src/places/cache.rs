@@ -17,10 +17,6 @@ use serde::Serialize;
 use super::circle::Circle;
 use crate::{config::HttpConfig, http::error::ApiError, language::Language};
 
-/// A user waits for the near places, so time matters most. For a larger body, size does.
-const FAST_GZIP_MAX_BYTES: usize = 1 << 20;
-const FAST_GZIP_LEVEL: u32 = 2;
-const COMPACT_GZIP_LEVEL: u32 = 6;
 /// An entry's key and bookkeeping, so that empty responses count against the bound too.
 const ENTRY_OVERHEAD_BYTES: usize = 512;
 
@@ -76,14 +72,9 @@ impl ResponseCache {
 pub struct GzipJson(Bytes);
 
 impl GzipJson {
-    pub fn encode(value: &impl Serialize) -> io::Result<Self> {
+    pub fn encode(value: &impl Serialize, compression: Compression) -> io::Result<Self> {
         let json = serde_json::to_vec(value)?;
-        let level = if json.len() <= FAST_GZIP_MAX_BYTES {
-            FAST_GZIP_LEVEL
-        } else {
-            COMPACT_GZIP_LEVEL
-        };
-        let mut encoder = GzEncoder::new(Vec::new(), Compression::new(level));
+        let mut encoder = GzEncoder::new(Vec::new(), compression);
         encoder.write_all(&json)?;
         // A boxed slice has no spare capacity, which the cache would not weigh.
         Ok(Self(encoder.finish()?.into_boxed_slice().into()))

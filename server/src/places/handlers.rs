@@ -8,6 +8,7 @@ use axum::{
     http::{HeaderMap, StatusCode},
     response::Response,
 };
+use flate2::Compression;
 use serde::Deserialize;
 use tokio::task::spawn_blocking;
 use utoipa::IntoParams;
@@ -34,6 +35,11 @@ use crate::{
 
 const MAX_PLACES_RADIUS_M: f64 = 6000.0;
 const MAX_BUILDINGS_RADIUS_M: f64 = 1500.0;
+
+/// A user waits for the places within this radius, so time matters most. Beyond it, size does.
+const NEAR_PLACES_RADIUS_M: f64 = 3000.0;
+const NEAR_PLACES_COMPRESSION: Compression = Compression::new(2);
+const FAR_PLACES_COMPRESSION: Compression = Compression::new(8);
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -179,10 +185,16 @@ async fn load_places(
     spawn_blocking(move || {
         let places = landmarks::build_places(rows, circle)?;
         wikipedia::start_prefetch(state, client, &places, language);
-        Ok(GzipJson::encode(&PlacesResponse {
+        let compression = if circle.radius_m <= NEAR_PLACES_RADIUS_M {
+            NEAR_PLACES_COMPRESSION
+        } else {
+            FAR_PLACES_COMPRESSION
+        };
+        let response = PlacesResponse {
             places,
             has_pending_tiles,
-        })?)
+        };
+        Ok(GzipJson::encode(&response, compression)?)
     })
     .await?
 }
@@ -196,10 +208,11 @@ async fn load_buildings(state: &AppState, key: &CacheKey) -> Result<GzipJson, Ap
     let rows = buildings::fetch_rows(&state.pool, circle).await?;
     spawn_blocking(move || {
         let buildings = buildings::build_buildings(rows, circle)?;
-        Ok(GzipJson::encode(&BuildingsResponse {
+        let response = BuildingsResponse {
             buildings,
             has_pending_tiles,
-        })?)
+        };
+        Ok(GzipJson::encode(&response, Compression::default())?)
     })
     .await?
 }

@@ -48,7 +48,8 @@ struct StoredSummary {
 }
 
 /// Fetches the places in the circle's bounding box, with one query and so from one snapshot.
-/// `ST_DWithin` on geography would double the query's time.
+/// `ST_DWithin` on geography would double the query's time. The subquery keeps a generic plan
+/// from parsing the polygon again for each row.
 pub async fn fetch_rows(
     pool: &PgPool,
     circle: Circle,
@@ -67,7 +68,7 @@ pub async fn fetch_rows(
                        'license', license, 'licenseUrl', license_url, 'language', language))
                    FROM select_source_records(id, $4)) AS "summaries: _"
            FROM places
-           WHERE geometry && ST_GeogFromText($1)"#,
+           WHERE geometry && (SELECT ST_GeogFromText($1))"#,
         circle.format_enclosing_polygon(),
         specific_name_key,
         name_key,

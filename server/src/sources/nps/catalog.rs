@@ -42,7 +42,8 @@ pub async fn replace_entries(
 
     let mut transaction = pool.begin().await?;
     sqlx::query!(
-        "UPDATE nps_status SET catalog_fetched_at = now(), matched_dataset_version = NULL"
+        "UPDATE nps_status
+         SET catalog_fetched_at = now(), is_key_rejected = false, matched_dataset_version = NULL"
     )
     .execute(&mut *transaction)
     .await?;

@@ -112,10 +112,15 @@ impl<'a> NpsClient<'a> {
             upstream::read_json(upstream::send_request(request).await?, MAX_RESPONSE_BYTES).await
         };
         match self.throttle.run(exchange).await? {
-            Err(error) if error.get_status() == Some(StatusCode::FORBIDDEN) => Err(JobError {
-                message: format!("{error}; check NPS_API_KEY"),
-                retry_after: None,
-            }),
+            Err(error) if error.get_status() == Some(StatusCode::FORBIDDEN) => {
+                sqlx::query!("UPDATE nps_status SET is_key_rejected = true")
+                    .execute(self.throttle.pool)
+                    .await?;
+                Err(JobError {
+                    message: format!("{error}; check NPS_API_KEY"),
+                    retry_after: None,
+                })
+            }
             outcome => Ok(outcome),
         }
     }

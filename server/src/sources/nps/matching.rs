@@ -35,16 +35,29 @@ struct Candidate {
     is_at_same_position: bool,
 }
 
-/// Replaces all of the service's records in one transaction.
+/// Replaces the records of the places imported since the last match, in one transaction. After a
+/// change of the catalogue, that is all places.
 pub async fn match_places(pool: &PgPool) -> Result<(), JobError> {
     let mut transaction = pool.begin().await?;
-    // This locks the status row, so a catalogue change waits and then marks the match as due again.
+    // With the status row locked, a catalogue change waits and then marks the match as due again.
+    let matched_version =
+        sqlx::query_scalar!("SELECT matched_dataset_version FROM nps_status FOR UPDATE")
+            .fetch_one(&mut *transaction)
+            .await?;
+    // The shared lock keeps out imports, whose deletions could otherwise deadlock with this match.
     sqlx::query!(
-        "UPDATE nps_status SET matched_dataset_version = (SELECT version FROM dataset_version)"
+        "UPDATE nps_status
+         SET matched_dataset_version = (SELECT version FROM dataset_version FOR SHARE)"
     )
     .execute(&mut *transaction)
     .await?;
-    let candidates = fetch_candidates(&mut transaction).await?;
+    let extract_ids = sqlx::query_scalar!(
+        "SELECT id FROM extracts WHERE dataset_version > $1",
+        matched_version.unwrap_or_default(),
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    let candidates = fetch_candidates(&mut transaction, &extract_ids).await?;
     let candidate_ids: Vec<String> = candidates
         .iter()
         .map(|candidate| candidate.place_id.clone())
@@ -52,7 +65,10 @@ pub async fn match_places(pool: &PgPool) -> Result<(), JobError> {
     let places = store::fetch_places(&mut *transaction, &candidate_ids).await?;
     let (place_ids, entry_ids) = spawn_blocking(move || rank_matches(candidates, &places)).await?;
     sqlx::query!(
-        "DELETE FROM source_records WHERE provider = 'parkAuthority' AND NOT is_operator_supplied"
+        "DELETE FROM source_records USING places
+         WHERE provider = 'parkAuthority' AND NOT is_operator_supplied
+           AND places.id = place_id AND extract_id = ANY($1)",
+        &extract_ids,
     )
     .execute(&mut *transaction)
     .await?;
@@ -108,26 +124,34 @@ fn is_positional_match(candidate: &Candidate, place: &StoredPlace) -> bool {
         }
 }
 
-/// Pairs each entry with the places near it, the nearest first. A large park's point can be far
-/// from the mapped park, so its boundary counts too.
-async fn fetch_candidates(connection: &mut PgConnection) -> Result<Vec<Candidate>, sqlx::Error> {
+/// Pairs the places of `extract_ids` with the entries near them, the nearest first. A large park's
+/// point can be far from the mapped park, so its boundary counts too.
+async fn fetch_candidates(
+    connection: &mut PgConnection,
+    extract_ids: &[i32],
+) -> Result<Vec<Candidate>, sqlx::Error> {
     sqlx::query_as!(
         Candidate,
         r#"SELECT place.id AS "place_id!", entry.id AS entry_id, is_park, title, short_title,
                   ST_DWithin(geometry, location, $3, false) AS "is_at_same_position!"
-           FROM nps_entries AS entry
-           LEFT JOIN nps_boundaries ON is_park AND park_code = park_codes[1]
-           CROSS JOIN LATERAL (
-               SELECT id FROM places
-               WHERE ST_DWithin(geometry, location, CASE WHEN is_park THEN $1::float8 ELSE $2::float8 END, false)
+           FROM (
+               SELECT places.id AS place_id, nps_entries.id AS entry_id
+               FROM places JOIN nps_entries ON ST_DWithin(geometry, location, $1, false)
+               WHERE extract_id = ANY($4) AND (is_park OR ST_DWithin(geometry, location, $2, false))
                UNION
-               SELECT id FROM places WHERE category = 'park' AND geometry && boundary::geography
-           ) AS nearby
-           JOIN places AS place ON place.id = nearby.id
+               SELECT places.id, nps_entries.id
+               FROM places
+               JOIN nps_boundaries ON boundary && geometry::geometry
+               JOIN nps_entries ON is_park AND park_codes[1] = park_code
+               WHERE extract_id = ANY($4) AND category = 'park'
+           ) AS pair
+           JOIN places AS place ON place.id = place_id
+           JOIN nps_entries AS entry ON entry.id = entry_id
            ORDER BY location <-> ST_Point(lon, lat)::geography, entry.id"#,
         PARK_RADIUS_M,
         PLACE_RADIUS_M,
         SAME_POSITION_RADIUS_M,
+        extract_ids,
     )
     .fetch_all(connection)
     .await

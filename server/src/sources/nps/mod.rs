@@ -88,8 +88,10 @@ async fn import_catalog(state: &AppState, client: &NpsClient<'_>) -> Result<(), 
     Ok(NpsJob::MatchPlaces.enqueue(state).await?)
 }
 
+#[expect(clippy::struct_excessive_bools, reason = "the flags are independent")]
 struct Status {
     has_catalog: bool,
+    is_key_rejected: bool,
     is_catalog_due: bool,
     is_match_due: bool,
 }
@@ -97,7 +99,7 @@ struct Status {
 async fn fetch_status(pool: &PgPool) -> Result<Status, sqlx::Error> {
     sqlx::query_as!(
         Status,
-        r#"SELECT catalog_fetched_at IS NOT NULL AS "has_catalog!",
+        r#"SELECT catalog_fetched_at IS NOT NULL AS "has_catalog!", is_key_rejected,
                   coalesce(catalog_fetched_at < now() - make_interval(days => $1), true) AS "is_catalog_due!",
                   matched_dataset_version IS DISTINCT FROM version AS "is_match_due!"
            FROM nps_status, dataset_version"#,
@@ -144,8 +146,11 @@ pub(super) async fn request_match(
         return Ok(false);
     }
     let status = fetch_status(&state.pool).await?;
-    if !status.has_catalog || !status.is_match_due {
-        return Ok(!status.has_catalog);
+    if !status.has_catalog {
+        return Ok(!status.is_key_rejected);
+    }
+    if !status.is_match_due {
+        return Ok(false);
     }
     NpsJob::MatchPlaces.enqueue(state).await?;
     timeout_at(deadline, state.jobs.wait_for_attempt(&NpsJob::MatchPlaces))

@@ -6,7 +6,7 @@ use super::compile_pattern;
 
 const SENTENCE_COUNT: usize = 2;
 /// A second sentence is left out beyond this length, because a response holds many summaries.
-const PREFERRED_CHARS: usize = 360;
+const PREFERRED_CHARS: usize = 280;
 /// A first sentence is cut beyond this length.
 const MAX_CHARS: usize = 600;
 

@@ -244,3 +244,19 @@ async fn a_building_has_its_mapped_height_or_that_of_its_levels() {
         .collect();
     assert_eq!(heights_m, [Some(30.0), Some(16.0), None]);
 }
+
+#[tokio::test]
+async fn a_very_long_park_loses_details_under_5_m() {
+    let bank = (0..=600).map(|index| (index * 100 - 30_000, index % 2 * 3));
+    let outline: Vec<Point> = bank
+        .chain([(30_000, 100), (-30_000, 100), (-30_000, 0)])
+        .collect();
+    let app = Extract::new()
+        .way(1, &outline, "leisure=park,name=Towpath")
+        .serve()
+        .await;
+
+    let place = get_only_place(&app).await;
+
+    assert_eq!(place["polygon"].as_array().unwrap().len(), 5);
+}

@@ -64,6 +64,15 @@ async fn serve_map(mock: &MockNps, map: Map) -> TestApp {
     mock.import_into(map.serve().await.app.stop().await).await
 }
 
+async fn wait_for_failed_import(app: &TestApp) {
+    wait_until("the import fails", async || {
+        let query =
+            sqlx::query_scalar("SELECT EXISTS (SELECT FROM apalis.jobs WHERE status = 'Failed')");
+        query.fetch_one(&app.state.pool).await.unwrap()
+    })
+    .await;
+}
+
 async fn fetch_provider(app: &TestApp, name: &str) -> Value {
     app.fetch_best_source(name, "en").await["provider"].take()
 }
@@ -208,19 +217,68 @@ async fn catalogue_that_ends_early_does_not_replace_the_stored_one() {
 
     let app = mock.start_app(app.stop().await).await;
 
-    wait_until("the import fails", async || {
-        let query = sqlx::query_scalar("SELECT bool_or(status = 'Failed') FROM apalis.jobs");
-        query.fetch_one(&app.state.pool).await.unwrap()
-    })
-    .await;
+    wait_for_failed_import(&app).await;
     assert_eq!(fetch_provider(&app, "Old Mill").await, "parkAuthority");
 }
 
 #[tokio::test]
-async fn missing_catalogue_leaves_only_american_places_pending() {
+async fn import_elsewhere_leaves_a_matched_record_untouched() {
+    let mock = start_mock(vec![build_place("Old Mill", (0, 0))]).await;
+    let town = draw_map()
+        .node((0, 0), "tourism=museum,name=Old Mill")
+        .serve()
+        .await;
+    let app = mock.import_into(town.app.database.clone()).await;
+    let source = app.fetch_best_source("Old Mill", "en").await;
+
+    town.import(&Map::new().node((0, 50), "tourism=museum,name=Bavaria"))
+        .await;
+
+    assert_eq!(source["provider"], "parkAuthority");
+    assert_eq!(app.fetch_best_source("Old Mill", "en").await, source);
+}
+
+#[tokio::test]
+async fn renamed_place_loses_its_record() {
+    let mock = start_mock(vec![build_place("Old Mill", (0, 0))]).await;
+    let town = draw_map()
+        .node((0, 0), "tourism=museum,name=Old Mill")
+        .serve()
+        .await;
+    let app = mock.import_into(town.app.database.clone()).await;
+
+    town.import(&draw_map().node((0, 0), "tourism=museum,name=Toy Museum"))
+        .await;
+
+    assert_eq!(fetch_provider(&app, "Toy Museum").await, "mapProvider");
+}
+
+async fn start_failing_mock(status: u16) -> MockNps {
     let mock = start_mock(Vec::new()).await;
-    let refusal = Mock::given(query_param("start", "0")).respond_with(ResponseTemplate::new(403));
-    refusal.with_priority(1).mount(&mock.server).await;
+    let failure =
+        Mock::given(query_param("start", "0")).respond_with(ResponseTemplate::new(status));
+    failure.with_priority(1).mount(&mock.server).await;
+    mock
+}
+
+#[tokio::test]
+async fn rejected_key_leaves_no_place_pending() {
+    let mock = start_failing_mock(403).await;
+    let town = draw_map()
+        .node((0, 0), "tourism=museum,name=Virginia")
+        .serve()
+        .await;
+    let app = mock.start_app(town.app.stop().await).await;
+    wait_for_failed_import(&app).await;
+
+    let path = app.build_sources_path("Virginia", "en").await;
+
+    assert_eq!(app.get(&path).await.expect_ok()["hasPendingSources"], false);
+}
+
+#[tokio::test]
+async fn missing_catalogue_leaves_only_american_places_pending() {
+    let mock = start_failing_mock(503).await;
     let town = draw_map()
         .node((0, 0), "tourism=museum,name=Virginia")
         .serve()
