@@ -1,4 +1,4 @@
-//! The number that every import increments, and that every cache key contains.
+//! The number that every import increments, and against which every cache is checked.
 
 use std::{
     sync::Arc,

@@ -1,9 +1,14 @@
 //! Answers route requests from a bounded cache of tile graphs.
 
-use std::{num::NonZeroUsize, sync::Arc, time::Duration};
+use std::{
+    hash::{DefaultHasher, Hash, Hasher},
+    num::NonZeroUsize,
+    sync::Arc,
+    time::Duration,
+};
 
 use geo::{Distance, Haversine, InterpolatePoint, Point};
-use moka::{future::Cache, policy::EvictionPolicy};
+use moka::{future::Cache, ops::compute::Op, policy::EvictionPolicy};
 use sqlx::PgPool;
 use tokio::{sync::Semaphore, task::JoinError};
 
@@ -19,7 +24,6 @@ pub const MAX_ROUTE_SPAN_M: f64 = 10_000.0;
 const MAX_ABS_LAT_DEG: f64 = 85.0;
 /// A graph under construction is outside the cache's bound, so few are built at once.
 const MAX_CONCURRENT_BUILDS: usize = 2;
-/// Frees the graphs of superseded dataset versions before the cache is full.
 const GRAPH_IDLE_TIMEOUT: Duration = Duration::from_mins(30);
 
 #[derive(Clone, Debug, thiserror::Error)]
@@ -42,10 +46,19 @@ impl From<JoinError> for RouteError {
     }
 }
 
+#[derive(Clone)]
+struct CachedGraph {
+    graph: Arc<Graph>,
+    /// The latest version at which the graph is known to be current.
+    dataset_version: i64,
+    /// Of the rows that the graph was built from.
+    content_hash: u64,
+}
+
+#[derive(Clone)]
 pub struct Router {
     pool: PgPool,
-    /// By dataset version and tile.
-    graphs: Cache<(i64, Tile), Arc<Graph>>,
+    graphs: Cache<Tile, CachedGraph>,
     build_permits: Arc<Semaphore>,
     search_permits: Arc<Semaphore>,
 }
@@ -55,10 +68,10 @@ impl Router {
         let core_count = std::thread::available_parallelism().map_or(1, NonZeroUsize::get);
         let graphs = Cache::builder()
             .max_capacity(cache_bytes)
-            .weigher(|_, graph: &Arc<Graph>| {
-                u32::try_from(graph.estimate_heap_bytes()).unwrap_or(u32::MAX)
+            .weigher(|_, cached: &CachedGraph| {
+                u32::try_from(cached.graph.estimate_heap_bytes()).unwrap_or(u32::MAX)
             })
-            // The default policy would keep popular graphs of an old version over new ones.
+            // The default policy can refuse a new graph, which each request would then rebuild.
             .eviction_policy(EvictionPolicy::lru())
             .time_to_idle(GRAPH_IDLE_TIMEOUT)
             .build();
@@ -105,51 +118,84 @@ impl Router {
         best_route.ok_or(RouteError::NotFound)
     }
 
+    pub fn list_cached_graphs(&self) -> Vec<Arc<Graph>> {
+        self.graphs.iter().map(|(_, cached)| cached.graph).collect()
+    }
+
     pub async fn measure_cache_bytes(&self) -> u64 {
         self.graphs.run_pending_tasks().await;
         self.graphs.weighted_size()
     }
 
     async fn get_graph(&self, dataset_version: i64, tile: Tile) -> Result<Arc<Graph>, RouteError> {
-        let key = (dataset_version, tile);
-        if let Some(graph) = self.graphs.get(&key).await {
-            return Ok(graph);
+        let cached = self.graphs.get(&tile).await;
+        if let Some(cached) = cached.filter(|cached| cached.dataset_version >= dataset_version) {
+            return Ok(cached.graph);
         }
-        let (graphs, pool, permits) = (
-            self.graphs.clone(),
-            self.pool.clone(),
-            self.build_permits.clone(),
-        );
         // As a task, the build outlives a request that times out, so that its retry succeeds.
-        let build = tokio::spawn(async move {
-            graphs
-                .try_get_with(key, build_graph(pool, permits, tile))
-                .await
-        });
-        build.await?.map_err(Arc::unwrap_or_clone)
+        tokio::spawn(self.clone().refresh_graph(dataset_version, tile)).await?
+    }
+
+    /// Concurrent calls for one tile run one after another, so only the first one loads it.
+    async fn refresh_graph(
+        self,
+        dataset_version: i64,
+        tile: Tile,
+    ) -> Result<Arc<Graph>, RouteError> {
+        let outcome = self
+            .graphs
+            .entry(tile)
+            .and_try_compute_with(async |entry| match entry.map(moka::Entry::into_value) {
+                Some(cached) if cached.dataset_version >= dataset_version => Ok(Op::Nop),
+                outdated => self
+                    .load_graph(dataset_version, tile, outdated)
+                    .await
+                    .map(Op::Put),
+            })
+            .await?;
+        let entry = outcome.into_entry().ok_or(RouteError::Task)?;
+        Ok(entry.into_value().graph)
+    }
+
+    /// Most imports change other areas, so `outdated` is reused if the tile's rows are the same.
+    async fn load_graph(
+        &self,
+        dataset_version: i64,
+        tile: Tile,
+        outdated: Option<CachedGraph>,
+    ) -> Result<CachedGraph, RouteError> {
+        let _permit = self
+            .build_permits
+            .acquire()
+            .await
+            .map_err(|_| RouteError::Task)?;
+        let rows = load_encoded_features(&self.pool, tile.get_bounds())
+            .await
+            .map_err(Arc::new)?;
+        tokio::task::spawn_blocking(move || {
+            let mut hasher = DefaultHasher::new();
+            rows.hash(&mut hasher);
+            let content_hash = hasher.finish();
+            let graph = match outdated {
+                Some(cached) if cached.content_hash == content_hash => cached.graph,
+                _ => Arc::new(build_graph(tile, rows).map_err(Arc::new)?),
+            };
+            Ok(CachedGraph {
+                graph,
+                dataset_version,
+                content_hash,
+            })
+        })
+        .await?
     }
 }
 
-async fn build_graph(
-    pool: PgPool,
-    permits: Arc<Semaphore>,
-    tile: Tile,
-) -> Result<Arc<Graph>, RouteError> {
-    let _permit = permits.acquire().await.map_err(|_| RouteError::Task)?;
-    let rows = load_encoded_features(&pool, tile.get_bounds())
-        .await
-        .map_err(Arc::new)?;
-    tokio::task::spawn_blocking(move || {
-        let features: Vec<_> = rows
-            .into_iter()
-            .map(|row| decode_features(&row))
-            .collect::<Result<_, _>>()
-            .map_err(Arc::new)?;
-        Ok(Arc::new(
-            Graph::build(tile, features.iter().flatten()).with_lower_bounds(),
-        ))
-    })
-    .await?
+fn build_graph(tile: Tile, rows: Vec<Vec<u8>>) -> Result<Graph, sqlx::Error> {
+    let features: Vec<_> = rows
+        .into_iter()
+        .map(|row| decode_features(&row))
+        .collect::<Result<_, _>>()?;
+    Ok(Graph::build(tile, features.iter().flatten()).with_lower_bounds())
 }
 
 /// The permit is held until `work` ends, also when the caller is cancelled.

@@ -1,3 +1,5 @@
+use std::{sync::Arc, time::Duration};
+
 use serde_json::json;
 
 use super::map::{FOOTWAY, Map};
@@ -102,4 +104,26 @@ async fn a_second_request_uses_the_cached_graph() {
         .unwrap();
 
     assert_eq!(town.walk((10, 0), (90, 0)).await.points, [(10, 0), (90, 0)]);
+}
+
+#[tokio::test]
+async fn an_import_elsewhere_rebuilds_no_graph() {
+    let town = draw_path().serve().await;
+    town.walk((0, 0), (100, 0)).await;
+    let before = town.app.state.router.list_cached_graphs();
+
+    town.import(&Map::at(10.0, 10.0).node((0, 900), "historic=monument,name=Column"))
+        .await;
+    // The route handler tolerates a recently read version, and this read replaces it.
+    town.app
+        .state
+        .dataset_version
+        .read(Duration::ZERO)
+        .await
+        .unwrap();
+    town.walk((0, 0), (100, 0)).await;
+
+    let after = town.app.state.router.list_cached_graphs();
+    assert_eq!(after.len(), 1);
+    assert!(Arc::ptr_eq(&before[0], &after[0]));
 }
