@@ -30,6 +30,10 @@ pub enum ReadError {
     UnsupportedFeature(String),
     #[error("it is truncated or corrupt ({0}); download or save it again")]
     Corrupt(String),
+    #[error(
+        "it seems truncated: it has no relations, and untagged nodes or ways that belong to nothing; download it again, or if it was filtered on purpose, convert it to .osm XML"
+    )]
+    Incomplete,
     #[error("it is not UTF-8 text; save it as UTF-8")]
     Encoding,
     #[error("the server that exported it reported {0:?}")]

@@ -251,10 +251,6 @@ impl OsmData {
         Some(self.nodes()[self.find_node_index(node_id)?].position)
     }
 
-    pub fn find_tagged_node(&self, node_id: i64) -> Option<&TaggedNode> {
-        find_by_id(self.tagged_nodes(), node_id, |node| node.id)
-    }
-
     pub fn find_way(&self, way_id: i64) -> Option<&Way> {
         find_by_id(self.ways(), way_id, |way| way.id)
     }

@@ -4,6 +4,7 @@ use std::io::BufRead;
 
 use osmpbf::{Blob, BlobDecode, BlobReader, Element, HeaderBlock, PrimitiveBlock, RelMemberType};
 use rayon::iter::{ParallelBridge, ParallelIterator};
+use rustc_hash::FxHashSet;
 
 use super::{
     Bounds, ElementId, ElementType, Member, OsmElements, Position, ReadError, Relation, Tags, Way,
@@ -76,21 +77,33 @@ fn check_features(header: &HeaderBlock) -> Result<(), ReadError> {
 }
 
 /// The format has no end marker, but it stores nodes, then ways, then relations. A file cut
-/// between two blocks therefore lacks its relations, and either ends in a full block or holds
-/// parts of elements that never follow.
+/// between two blocks therefore lacks its relations, and holds parts of elements that never follow.
 fn check_completeness(elements: &OsmElements, is_last_block_full: bool) -> Result<(), ReadError> {
-    let orphan_count = if elements.ways.is_empty() {
-        elements.nodes.len() - elements.tagged_nodes.len()
+    let max_orphan_count = if is_last_block_full {
+        0
     } else {
-        let untagged_ways = elements.ways.iter().filter(|way| way.tags.is_empty());
-        untagged_ways.count()
+        MAX_ORPHAN_COUNT
     };
-    if elements.relations.is_empty() && (is_last_block_full || orphan_count > MAX_ORPHAN_COUNT) {
-        return Err(ReadError::Corrupt(
-            "it ends before its ways and relations are complete".into(),
-        ));
+    if elements.relations.is_empty() && count_orphans(elements) > max_orphan_count {
+        return Err(ReadError::Incomplete);
     }
     Ok(())
+}
+
+/// Counts the untagged ways, and the untagged nodes that no way refers to.
+fn count_orphans(elements: &OsmElements) -> usize {
+    let way_node_ids = elements
+        .ways
+        .iter()
+        .flat_map(|way| way.node_ids.iter().copied());
+    let tagged_node_ids = elements.tagged_nodes.iter().map(|node| node.id);
+    let used_node_ids: FxHashSet<i64> = way_node_ids.chain(tagged_node_ids).collect();
+    let orphan_nodes = elements
+        .nodes
+        .iter()
+        .filter(|node| !used_node_ids.contains(&node.id));
+    let untagged_ways = elements.ways.iter().filter(|way| way.tags.is_empty());
+    orphan_nodes.count() + untagged_ways.count()
 }
 
 fn decode_blob(blob: &Blob) -> Result<OsmElements, ReadError> {

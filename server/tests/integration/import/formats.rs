@@ -9,6 +9,8 @@ use crate::support::TestApp;
 const PBF: &[u8] = include_bytes!("../../fixtures/column.osm.pbf");
 /// A hundred untagged nodes, as a file has them when it is cut after its last block of nodes.
 const NODES_ONLY_PBF: &[u8] = include_bytes!("../../fixtures/nodes_only.osm.pbf");
+/// The monument "Column" and 7,999 trees: exactly one full block, and no relations.
+const FULL_BLOCK_PBF: &[u8] = include_bytes!("../../fixtures/full_block.osm.pbf");
 
 const JOSM_XML: &str = "<?xml version='1.0' encoding='UTF-8'?>\r
 <!-- saved by hand -->\r
@@ -37,6 +39,15 @@ async fn a_pbf_file_imports() {
 
     assert_eq!(list_names(&app).await, ["Column"]);
     assert_area(&list_buildings(&app).await[0], 22.2 * 14.9);
+}
+
+#[tokio::test]
+async fn a_complete_pbf_file_that_ends_in_a_full_block_imports() {
+    let app = TestApp::start().await;
+
+    import_bytes(&app, FULL_BLOCK_PBF).await.unwrap();
+
+    assert_eq!(list_names(&app).await, ["Column"]);
 }
 
 #[tokio::test]
