@@ -6,6 +6,7 @@ pub mod coverage;
 pub mod database;
 pub mod dataset_version;
 pub mod download;
+mod folding;
 pub mod http;
 pub mod import;
 pub mod jobs;

@@ -1,8 +1,6 @@
 //! A landmark's name and its translations.
 
-use unicode_normalization::UnicodeNormalization;
-use unicode_normalization::char::is_combining_mark;
-
+use crate::folding::fold_case_and_accents;
 use crate::osm::Tags;
 
 const NAME_KEYS: [&str; 4] = ["name", "name:en", "official_name", "int_name"];
@@ -69,11 +67,10 @@ fn is_language_tag(text: &str) -> bool {
 
 /// Equal for names that differ only in case, accents, punctuation, spacing or a leading "The".
 pub fn normalize_name(name: &str) -> String {
-    let lowercase = name.to_lowercase();
-    lowercase
+    fold_case_and_accents(name)
         .trim_start_matches("the ")
-        .nfkd()
-        .filter(|&c| c.is_alphanumeric() && !is_combining_mark(c))
+        .chars()
+        .filter(|c| c.is_alphanumeric())
         .collect()
 }
 

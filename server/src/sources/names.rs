@@ -2,7 +2,7 @@
 
 use std::collections::BTreeSet;
 
-use unicode_normalization::{UnicodeNormalization, char::is_combining_mark};
+use crate::folding::fold_case_and_accents;
 
 /// Words that one source has and another omits, as in "National World War II Memorial".
 const OPTIONAL_WORDS: [&str; 4] = ["the", "of", "and", "national"];
@@ -42,12 +42,8 @@ pub fn differs_by_one_word(title: &str, name: &str) -> bool {
 
 /// Ignores case, accents, punctuation, word order and common abbreviations.
 fn list_words(name: &str) -> BTreeSet<String> {
-    let folded: String = name
-        .nfkd()
-        .filter(|&character| !is_combining_mark(character) && !matches!(character, '\'' | '’'))
-        .flat_map(char::to_lowercase)
-        .collect();
-    folded
+    fold_case_and_accents(name)
+        .replace(['\'', '’'], "")
         .replace("united states", "us")
         .replace("u.s.", "us ")
         .split(|character: char| !character.is_alphanumeric())

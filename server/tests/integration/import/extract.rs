@@ -3,12 +3,12 @@
 use std::fmt::Write;
 
 use geo::Coord;
-use indicatif::ProgressBar;
 use serde_json::Value;
-use yonder_server::import::{ImportError, ImportSummary, import_file};
+use yonder_server::import::ImportSummary;
 use yonder_server::projection::Projection;
 
-use crate::support::{TestApp, TestResponse};
+pub use crate::support::import_bytes;
+use crate::support::{TestApp, TestResponse, format_tags};
 
 /// Metres east and north of the origin.
 pub type Point = (i32, i32);
@@ -134,23 +134,6 @@ pub fn build_square((x, y): Point, side_m: i32) -> [Point; 5] {
 
 fn to_node_id((x, y): Point) -> i64 {
     (i64::from(x) + 500_000) * 1_000_000 + i64::from(y) + 500_000
-}
-
-fn format_tags(tags: &str) -> String {
-    let pairs = tags.split(',').filter_map(|pair| pair.split_once('='));
-    pairs
-        .map(|(key, value)| format!(r#"<tag k="{key}" v="{value}"/>"#))
-        .collect::<Vec<_>>()
-        .concat()
-}
-
-pub async fn import_bytes(
-    app: &TestApp,
-    bytes: impl AsRef<[u8]>,
-) -> Result<ImportSummary, ImportError> {
-    let file = tempfile::NamedTempFile::new().unwrap();
-    std::fs::write(&file, bytes).unwrap();
-    import_file(&app.state.pool, file.path(), &ProgressBar::hidden()).await
 }
 
 pub async fn request_places(app: &TestApp, center: Coord, radius_m: u32) -> TestResponse {

@@ -121,6 +121,27 @@ async fn tiles_are_fetched_once_each_and_nearest_first() {
 }
 
 #[tokio::test]
+async fn a_route_crosses_the_border_between_fetched_tiles() {
+    let build_footway = |id: i64, node_ids: [i64; 2], lats: [f64; 2]| {
+        let geometry = lats.map(|lat| json!({"lat": lat, "lon": 11.03}));
+        let way = json!({"type": "way", "id": id, "nodes": node_ids, "geometry": geometry, "tags": {"highway": "footway"}});
+        respond_with_json(&json!({"elements": [way]}))
+    };
+    let (app, server) = start_with_overpass(build_footway(1, [1, 2], [47.99, 48.0]), &[]).await;
+    Mock::given(body_string_contains("%2848%2C11.02%2C"))
+        .respond_with(build_footway(2, [2, 3], [48.0, 48.01]))
+        .with_priority(1)
+        .mount(&server)
+        .await;
+    wait_for_places(&app, (11.03, 48.0).into(), 100).await;
+
+    let ends = json!({"from": {"lat": 47.99, "lon": 11.03}, "to": {"lat": 48.01, "lon": 11.03}});
+    let route = app.post("/route", &ends).await.expect_ok();
+
+    assert_eq!(route["distanceM"], 2223.9);
+}
+
+#[tokio::test]
 async fn an_empty_tile_is_covered() {
     let (app, _server) =
         start_with_overpass(respond_with_json(&json!({"elements": []})), &[]).await;

@@ -2,21 +2,20 @@
 
 use std::fmt::Write;
 
-use indicatif::ProgressBar;
+use geo::Coord;
 use serde_json::{Value, json};
-use yonder_server::import::import_file;
+use yonder_server::projection::Projection;
 
-use crate::support::{TestApp, TestResponse};
+use crate::support::{TestApp, TestResponse, format_tags, import_bytes};
 
 pub type Point = (i32, i32);
 
 pub const FOOTWAY: &str = "highway=footway";
-const METERS_PER_DEGREE: f64 = 111_195.08;
 
 /// Ways share a node wherever they have a point in common. Tags are `key=value,key=value`.
 #[derive(Clone)]
 pub struct Map {
-    origin: (f64, f64),
+    projection: Projection,
     nodes: Vec<(i64, Point, String)>,
     ways: Vec<(usize, Vec<i64>, String)>,
     relations: String,
@@ -29,7 +28,7 @@ impl Map {
 
     pub fn at(lat: f64, lon: f64) -> Self {
         Self {
-            origin: (lat, lon),
+            projection: Projection::new(Coord { x: lon, y: lat }),
             nodes: Vec::new(),
             ways: Vec::new(),
             relations: String::new(),
@@ -130,16 +129,11 @@ impl Map {
         self
     }
 
-    fn get_meters_per_lon_degree(&self) -> f64 {
-        METERS_PER_DEGREE * self.origin.0.to_radians().cos()
-    }
-
     fn to_degrees(&self, (x, y): Point) -> (f64, f64) {
-        let lon = self.origin.1 + f64::from(x) / self.get_meters_per_lon_degree();
-        (
-            self.origin.0 + f64::from(y) / METERS_PER_DEGREE,
-            wrap_longitude(lon),
-        )
+        let degrees = self
+            .projection
+            .unproject((f64::from(x), f64::from(y)).into());
+        (degrees.y, degrees.x)
     }
 
     #[expect(
@@ -147,11 +141,8 @@ impl Map {
         reason = "maps are a few kilometres wide"
     )]
     fn to_point(&self, lat: f64, lon: f64) -> Point {
-        let x = wrap_longitude(lon - self.origin.1) * self.get_meters_per_lon_degree();
-        (
-            x.round() as i32,
-            ((lat - self.origin.0) * METERS_PER_DEGREE).round() as i32,
-        )
+        let meters = self.projection.project(Coord { x: lon, y: lat });
+        (meters.x.round() as i32, meters.y.round() as i32)
     }
 
     fn to_xml(&self) -> String {
@@ -180,22 +171,6 @@ fn to_node_id((x, y): Point) -> i64 {
     (i64::from(x) + 100_000) * 1_000_000 + i64::from(y) + 100_000
 }
 
-fn wrap_longitude(lon: f64) -> f64 {
-    if lon.abs() > 180.0 {
-        lon - 360.0 * lon.signum()
-    } else {
-        lon
-    }
-}
-
-fn format_tags(tags: &str) -> String {
-    let pairs = tags.split(',').filter_map(|pair| pair.split_once('='));
-    pairs
-        .map(|(key, value)| format!(r#"<tag k="{key}" v="{value}"/>"#))
-        .collect::<Vec<_>>()
-        .concat()
-}
-
 /// A server that has imported a map.
 pub struct Town {
     pub app: TestApp,
@@ -214,11 +189,7 @@ pub struct Walk {
 
 impl Town {
     pub async fn import(&self, map: &Map) {
-        let file = tempfile::Builder::new().suffix(".osm").tempfile().unwrap();
-        std::fs::write(&file, map.to_xml()).unwrap();
-        import_file(&self.app.state.pool, file.path(), &ProgressBar::hidden())
-            .await
-            .unwrap();
+        import_bytes(&self.app, map.to_xml()).await.unwrap();
     }
 
     pub async fn request_route(&self, from: Point, to: Point) -> TestResponse {

@@ -2,12 +2,13 @@
 
 mod app;
 mod database;
+mod osm;
 mod process;
 mod proxy;
 
 use std::{path::PathBuf, time::Duration};
 
-pub use self::{app::*, database::*, process::*, proxy::*};
+pub use self::{app::*, database::*, osm::*, process::*, proxy::*};
 
 /// Reached only by a failing test, so it is generous.
 const WAIT_TIMEOUT: Duration = Duration::from_mins(1);
