@@ -13,7 +13,7 @@ import {applyPreset, FRESH_INSTALL} from '../simulation/applyPreset';
 import {createSimulation, type Simulation} from '../simulation/createSimulation';
 import {resumeBilling} from '../simulation/resumeBilling';
 import {createBrowserSpeech} from './browserSpeech';
-import {PhoneScreen} from './PhoneScreen';
+import {PhoneScreen, PreviewStatusBar} from './PhoneScreen';
 import {SIMULATION_READY_EVENT} from './previewWindow';
 import {suppressDragClicks} from './suppressDragClicks';
 
@@ -37,6 +37,7 @@ async function startPreview(): Promise<void> {
     speech: createBrowserSpeech(),
     sqlite,
   });
+  simulation.services.StatusBar = PreviewStatusBar;
   // expo-sqlite's web worker initialises twice when its first two databases open together.
   await sqlite.openDatabaseAsync(':memory:');
   await (window.preset ? applyPreset(simulation, window.preset) : resumeSimulation(simulation));

@@ -1,3 +1,4 @@
+import {StatusBar} from 'react-native';
 import {createHttpApi} from '../../src/services/api/createHttpApi';
 import type {Services} from '../../src/services/services';
 import {FakeBilling} from '../../test/fakes/FakeBilling';
@@ -45,6 +46,7 @@ export function createSimulation(apiBaseUrl: string, hostServices: HostServices)
         device.watchState(['isOnline'], state => onChange(state.isOnline)),
     },
     permissions: createSimulatedPermissions(device),
+    StatusBar,
     WebView: createSimulatedWebView(device),
     ...hostServices,
   };

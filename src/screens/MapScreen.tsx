@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import {type ReactElement, useState} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN, spacing} from '../assets/theme/tokens';
 import {PromptSheet} from '../components/common/PromptSheet';
@@ -14,6 +14,7 @@ import {MapStatus} from '../components/map/MapStatus';
 import {MapTopBar} from '../components/map/MapTopBar';
 import {StatusBarScrim} from '../components/map/StatusBarScrim';
 import {PlaceSheet} from '../components/place/PlaceSheet';
+import {useServices} from '../context/ServicesContext';
 import {MIN_PLACES_ZOOM} from '../domain/map/projection';
 import {getResultViewport, type MapSearchResult} from '../domain/map/searchMap';
 import {useAreaContent} from '../hooks/useAreaContent';
@@ -87,6 +88,7 @@ function MapContent({mapNavigation}: {mapNavigation: MapNavigation}): ReactEleme
 }
 
 export function MapScreen(): ReactElement {
+  const {StatusBar} = useServices();
   const {isDark} = useTheme();
   const isFocused = useIsFocused();
   const mapNavigation = useMapNavigation();

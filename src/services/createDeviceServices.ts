@@ -8,7 +8,7 @@ import * as keepAwake from 'expo-keep-awake';
 import {getLocales} from 'expo-localization';
 import * as speech from 'expo-speech';
 import * as sqlite from 'expo-sqlite';
-import {Linking, Platform} from 'react-native';
+import {Linking, Platform, StatusBar} from 'react-native';
 import backgroundActions from 'react-native-background-actions';
 import Config from 'react-native-config';
 import * as iap from 'react-native-iap';
@@ -61,6 +61,7 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     speech: createExpoSpeech({speech, audio, platform: Platform.OS, region: locale.regionCode}),
     sqlite,
     TileMap: hasTileMap ? ReactNativeMap : undefined,
+    StatusBar,
     WebView: IncognitoWebView,
   };
 }

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {StatusBarProps} from 'react-native';
 import type {Api} from './api/api';
 import type {BackgroundSession} from './device/backgroundSession';
 import type {Billing} from './device/billing';
@@ -35,6 +36,7 @@ export interface Services {
   permissions: Permissions;
   speech: Speech;
   sqlite: Sqlite;
+  StatusBar: ComponentType<Pick<StatusBarProps, 'barStyle'>>;
   /** Absent on Android builds without a Google Maps key. */
   TileMap?: TileMap;
   WebView: ComponentType<WebViewProps>;

@@ -1,14 +1,15 @@
 import {mkdirSync, readdirSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {parseArgs} from 'node:util';
 import {startPreview} from './support/preview';
 
-const VARIANTS = [
-  {width: 390, height: 844, colorScheme: 'light'},
-  {width: 390, height: 844, colorScheme: 'dark'},
-  {width: 320, height: 568, colorScheme: 'dark'},
-  {width: 320, height: 568, colorScheme: 'light'},
+const VIEWPORTS = [
+  {width: 390, height: 844},
+  {width: 320, height: 568},
 ];
+const COLOR_SCHEMES = ['light', 'dark'];
+const PAGE_COUNT = Math.ceil(availableParallelism() * 0.75);
 
 /** Longer than the app's transitions. */
 const SETTLE_DURATION_MS = 700;
@@ -24,23 +25,32 @@ function loadScenes(namePattern) {
     .filter(scene => namePattern.test(scene.name));
 }
 
-async function captureScene(preview, scene, outputDirectory) {
-  const {page, errors, close} = await preview.openPhone(scene);
+/** Opens a page for each viewport, since a sheet keeps its position when its page is resized. */
+async function captureScene(preview, {scene, viewport}, outputDirectory) {
+  const captureName = `${scene.name}-${viewport.width}x${viewport.height}`;
+  const {page, errors, close} = await preview.openPhone({...scene, viewport});
+  const saveScreenshot = suffix =>
+    page.screenshot({path: join(outputDirectory, `${captureName}-${suffix}.png`)});
   try {
     await scene.act(page);
-    for (const {width, height, colorScheme} of VARIANTS) {
-      await page.setViewportSize({width, height});
+    for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({colorScheme});
       await page.waitForTimeout(SETTLE_DURATION_MS);
-      const fileName = `${scene.name}-${width}x${height}-${colorScheme}.png`;
-      await page.screenshot({path: join(outputDirectory, fileName)});
+      await saveScreenshot(colorScheme);
     }
   } catch (error) {
     errors.push(error.message);
-    await page.screenshot({path: join(outputDirectory, `${scene.name}-failure.png`)});
+    await saveScreenshot('failure');
   }
   await close();
-  return errors;
+  console.log(errors.length === 0 ? captureName : `${captureName} failed: ${errors.join('\n')}`);
+  process.exitCode ||= errors.length === 0 ? 0 : 1;
+}
+
+async function captureQueue(preview, queue, outputDirectory) {
+  while (queue.length > 0) {
+    await captureScene(preview, queue.shift(), outputDirectory);
+  }
 }
 
 async function generateScreenshots() {
@@ -52,14 +62,14 @@ async function generateScreenshots() {
     throw new Error('usage: npm run generate:screenshots -- DIRECTORY [--scenes PATTERN]');
   }
   mkdirSync(positionals[0], {recursive: true});
-  const scenes = loadScenes(new RegExp(values.scenes));
-  const preview = await startPreview();
+  const queue = loadScenes(new RegExp(values.scenes)).flatMap(scene =>
+    VIEWPORTS.map(viewport => ({scene, viewport})),
+  );
+  const preview = await startPreview({mode: 'production'});
   try {
-    for (const scene of scenes) {
-      const errors = await captureScene(preview, scene, positionals[0]);
-      console.log(errors.length === 0 ? scene.name : `${scene.name} failed: ${errors.join('\n')}`);
-      process.exitCode ||= errors.length === 0 ? 0 : 1;
-    }
+    await Promise.all(
+      Array.from({length: PAGE_COUNT}, () => captureQueue(preview, queue, positionals[0])),
+    );
   } finally {
     await preview.stop();
   }

@@ -39,6 +39,12 @@
   </head>
   <body>
     <div id="root"></div>
-    <script src="/dev/preview/index.app.bundle?platform=web&dev=true&lazy=true" defer></script>
+    <script>
+      // `?mode=production` selects the bundle without development checks, which starts sooner.
+      const isDev = new URLSearchParams(location.search).get('mode') !== 'production';
+      const script = document.createElement('script');
+      script.src = `/dev/preview/index.app.bundle?platform=web&dev=${isDev}&lazy=true`;
+      document.body.append(script);
+    </script>
   </body>
 </html>

@@ -45,10 +45,13 @@ async function startMetro() {
   return {url, stop: () => child.kill()};
 }
 
-/** Starts the seeded server, Metro and Chromium. PREVIEW_URL names a Metro that already runs. */
-export async function startPreview(serverOptions) {
+/**
+ * Starts the seeded server, Metro and Chromium. `mode` selects the app's bundle.
+ * `apiUrl` names a server that already runs, and PREVIEW_URL a Metro.
+ */
+export async function startPreview({mode = 'development', apiUrl} = {}) {
   const executablePath = findChromium();
-  const server = await startTestServer(serverOptions);
+  const server = apiUrl ? {url: apiUrl, stop() {}} : await startTestServer();
   const metro = process.env.PREVIEW_URL
     ? {url: process.env.PREVIEW_URL, stop() {}}
     : await startMetro();
@@ -66,7 +69,7 @@ export async function startPreview(serverOptions) {
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
     // The first request builds the bundle.
-    await page.goto(`${metro.url}/${path}?api=${server.url}`, {timeout: 0});
+    await page.goto(`${metro.url}/${path}?api=${server.url}&mode=${mode}`, {timeout: 0});
     return {page, errors, close: () => context.close()};
   }
 
