@@ -25,6 +25,15 @@ function loadScenes(namePattern) {
     .filter(scene => namePattern.test(scene.name));
 }
 
+/** A click on an opening sheet scrolls the views that clip it, which a finger cannot do. */
+function resetClippedScroll() {
+  for (const element of document.querySelectorAll('div')) {
+    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') {
+      element.scrollTop = 0;
+    }
+  }
+}
+
 /** Opens a page for each viewport, since a sheet keeps its position when its page is resized. */
 async function captureScene(preview, {scene, viewport}, outputDirectory) {
   const captureName = `${scene.name}-${viewport.width}x${viewport.height}`;
@@ -33,8 +42,11 @@ async function captureScene(preview, {scene, viewport}, outputDirectory) {
     page.screenshot({path: join(outputDirectory, `${captureName}-${suffix}.png`)});
   try {
     await scene.act(page);
+    await page.evaluate(resetClippedScroll);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({colorScheme});
+      // The page learns of the scheme in its next frame, which is late on a busy machine.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await page.waitForTimeout(SETTLE_DURATION_MS);
       await saveScreenshot(colorScheme);
     }

@@ -1,7 +1,11 @@
 import {createViewpoint, VIEWPOINTS} from '../../../dev/seed/viewpoints';
-import {findButton, pressButton, updateDevice, waitForText} from '../support/actions';
-
-const waitForLabels = page => page.getByTestId('label').first().waitFor({state: 'attached'});
+import {
+  findButton,
+  pressButton,
+  updateDevice,
+  waitForLabels,
+  waitForText,
+} from '../support/actions';
 
 function buildLabelScene(name, device, isExplorer = true) {
   return {name: `camera-${name}`, preset: {device, isExplorer}, act: waitForLabels};

@@ -18,7 +18,7 @@ async function openGuidance(page, placeName = 'Long Pier') {
 
 async function startWalk(page, placeName) {
   await openGuidance(page, placeName);
-  await waitForText(page, /· \d+ min/);
+  await waitForText(page, /^\d+\smin$/);
 }
 
 function buildFailureScene(name, arrange, expectedText) {

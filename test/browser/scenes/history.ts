@@ -46,6 +46,13 @@ export const scenes = [
   buildEntriesScene('history-clear-all', page => pressButton(page, 'Clear all')),
   {name: 'history-empty', act: page => openHistory(page, 'Nothing here yet')},
   {
+    name: 'history-loading',
+    arrange: ({services}) => {
+      services.sqlite = {...services.sqlite, openDatabaseAsync: () => new Promise(() => {})};
+    },
+    act: page => openHistory(page, 'Loading'),
+  },
+  {
     name: 'history-error',
     arrange: ({services}) => {
       services.sqlite = {

@@ -75,7 +75,7 @@ export const scenes = [
     async act(page) {
       await showMiniPlayer(page);
       await pressButton(page, 'Walk there');
-      await waitForText(page, /· \d+ min/);
+      await waitForText(page, /^\d+\smin$/);
     },
   },
 ];

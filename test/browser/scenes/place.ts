@@ -4,11 +4,12 @@ import {
   openFromNearby,
   pressButton,
   updateDevice,
+  waitForLabels,
   waitForText,
 } from '../support/actions';
 
 async function identifyAimedPlace(page) {
-  await page.getByTestId('label').first().waitFor({state: 'attached'});
+  await waitForLabels(page);
   await pressButton(page, /^Identify$/);
   await waitForText(page, 'Source: ');
 }

@@ -1,4 +1,4 @@
-import {pressButton, waitForText} from '../support/actions';
+import {pressButton, waitForLabels, waitForText} from '../support/actions';
 
 const MORE_LABELS = /more with Explorer/;
 
@@ -7,7 +7,7 @@ function setStoreOutcome(page, outcome) {
 }
 
 async function openFromWalk(page) {
-  await waitForText(page, 'Tap to identify');
+  await waitForLabels(page);
   await pressButton(page, /^Identify/);
   await pressButton(page, /^Walk there/);
   await waitForText(page, 'Buy for $4.99');
@@ -17,6 +17,7 @@ function createPriceScene(name, outcome, expectedText) {
   return {
     name,
     async act(page) {
+      await waitForLabels(page);
       await setStoreOutcome(page, outcome);
       await pressButton(page, MORE_LABELS);
       await waitForText(page, expectedText);

@@ -15,6 +15,10 @@ export function pressButton(page, name) {
   return findButton(page, name).click();
 }
 
+export function waitForLabels(page) {
+  return page.getByTestId('label').first().waitFor({state: 'attached'});
+}
+
 export function updateDevice(page, changes) {
   return page.evaluate(state => window.simulation.device.updateState(state), changes);
 }

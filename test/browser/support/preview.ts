@@ -7,9 +7,18 @@ import {findChromium} from '../../../dev/preview/findChromium';
 import {METRO_VARIABLES} from '../../../dev/preview/metro';
 import {PROJECT_DIRECTORY} from '../../../dev/server/binary';
 import {startTestServer} from '../../support/testServer';
+import {startCachingProxy} from './cachingProxy';
 
 const POLL_INTERVAL_MS = 250;
 const ACTION_TIMEOUT_MS = 60_000;
+/** Each would start a renderer process for the browser's own interface in every context. */
+const UNUSED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'InitialWebUI',
+  'WebUIReloadButton',
+];
 
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -55,9 +64,10 @@ export async function startPreview({mode = 'development', apiUrl} = {}) {
   const metro = process.env.PREVIEW_URL
     ? {url: process.env.PREVIEW_URL, stop() {}}
     : await startMetro();
+  const site = mode === 'production' ? await startCachingProxy(metro.url) : metro;
   const browser = await chromium.launch({
     executablePath,
-    args: ['--disable-gpu', '--disable-quic'],
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${UNUSED_FEATURES.join()}`],
   });
 
   async function openPage(path, viewport, initScript) {
@@ -69,7 +79,7 @@ export async function startPreview({mode = 'development', apiUrl} = {}) {
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
     // The first request builds the bundle.
-    await page.goto(`${metro.url}/${path}?api=${server.url}&mode=${mode}`, {timeout: 0});
+    await page.goto(`${site.url}/${path}?api=${server.url}&mode=${mode}`, {timeout: 0});
     return {page, errors, close: () => context.close()};
   }
 
@@ -85,6 +95,7 @@ export async function startPreview({mode = 'development', apiUrl} = {}) {
     openPanel: () => openPage('preview.html', {width: 1000, height: 900}, ''),
     async stop() {
       await browser.close();
+      site.stop();
       metro.stop();
       await server.stop();
     },
