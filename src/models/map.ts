@@ -25,5 +25,6 @@ export interface MapRoute {
 /** A named entry point for browsing the map without a position. */
 export interface City extends Coordinate {
   name: string;
-  country: string;
+  /** Null where the country is disputed. */
+  country: string | null;
 }

@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN, spacing} from '../assets/theme/tokens';
 import {CalibrationPrompt} from '../components/camera/CalibrationPrompt';
@@ -12,6 +13,7 @@ import {HeadingCorrectionReset} from '../components/camera/HeadingCorrection';
 import {PermissionPrompt} from '../components/camera/PermissionPrompt';
 import {StatusLine} from '../components/camera/StatusLine';
 import {Viewfinder} from '../components/camera/Viewfinder';
+import {FadingView} from '../components/common/FadingView';
 import {MapAttribution} from '../components/common/MapAttribution';
 import {Screen} from '../components/common/Screen';
 import {PlaceSheet} from '../components/place/PlaceSheet';
@@ -31,6 +33,7 @@ export function CameraScreen(): ReactElement {
   const {height} = useSafeAreaFrame();
   const [freeRange, setFreeRange] = useState<VerticalRange>({top: 0, bottom: height});
   const [selection, setSelection] = useState<PlaceSelection | null>(null);
+  const sheetTopY = useSharedValue(height);
 
   usePositionWatch();
   const scene = useScene();
@@ -40,11 +43,14 @@ export function CameraScreen(): ReactElement {
   const correctionDeg = useAppSelector(selectHeadingCorrectionDeg);
   const canAim = status !== 'permission' && status !== 'calibration';
   const containingArea = scene?.containingAreas[0];
+  const placeSheet = selection && (
+    <PlaceSheet selection={selection} topEdgeY={sheetTopY} onClose={() => setSelection(null)} />
+  );
 
   return (
-    <Screen>
+    <Screen sheet={placeSheet}>
       {tracking.sensor}
-      <CameraBackdrop />
+      <CameraBackdrop sheetTopY={selection ? sheetTopY : undefined} />
       {canAim && (
         <Viewfinder
           scene={scene}
@@ -54,7 +60,9 @@ export function CameraScreen(): ReactElement {
           isPaused={selection !== null}
         />
       )}
-      <View style={[styles.bar, {paddingTop: insets.top + spacing.xs}]}>
+      <FadingView
+        isHidden={selection !== null}
+        style={[styles.bar, {paddingTop: insets.top + spacing.xs}]}>
         {canAim && <CompassStrip orientation={tracking.orientation} />}
         {containingArea && (
           <ContainingAreaBanner
@@ -63,7 +71,7 @@ export function CameraScreen(): ReactElement {
           />
         )}
         <StatusLine status={status} />
-      </View>
+      </FadingView>
       <View
         style={styles.center}
         onLayout={({nativeEvent: {layout}}) =>
@@ -74,11 +82,12 @@ export function CameraScreen(): ReactElement {
       </View>
       <View style={[styles.bar, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}>
         {canAim && correctionDeg !== 0 && <HeadingCorrectionReset correctionDeg={correctionDeg} />}
-        {canAim && correctionDeg === 0 && <ExplorerChip placeCount={scene?.targets.length ?? 0} />}
+        {canAim && correctionDeg === 0 && !identification.missMessage && (
+          <ExplorerChip placeCount={scene?.targets.length ?? 0} />
+        )}
         <CameraMenu />
         <MapAttribution color="textInverse" />
       </View>
-      {selection && <PlaceSheet selection={selection} onClose={() => setSelection(null)} />}
     </Screen>
   );
 }

@@ -15,21 +15,22 @@ export function HistoryScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const {selection, selectPlace, clearSelection} = useSelectedPlace();
   const [isConfirming, setIsConfirming] = useState(false);
+  const confirmationSheet = isConfirming && (
+    <PromptSheet
+      isDestructive
+      icon={Trash}
+      title={t('history.confirm.title')}
+      description={t('history.confirm.description')}
+      actions={[{label: t('history.confirm.action'), onPress: () => dispatch(clearHistory())}]}
+      onClose={() => setIsConfirming(false)}
+    />
+  );
+  const placeSheet = selection && <PlaceSheet selection={selection} onClose={clearSelection} />;
+
   return (
-    <Screen>
+    <Screen sheet={confirmationSheet || placeSheet}>
       <CurvedHeader title={t('history.title')} description={t('history.description')} />
       <HistoryList onSelect={selectPlace} onClearAll={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <PromptSheet
-          isDestructive
-          icon={Trash}
-          title={t('history.confirm.title')}
-          description={t('history.confirm.description')}
-          actions={[{label: t('history.confirm.action'), onPress: () => dispatch(clearHistory())}]}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-      {selection && <PlaceSheet selection={selection} onClose={clearSelection} />}
     </Screen>
   );
 }

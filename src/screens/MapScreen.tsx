@@ -49,7 +49,10 @@ function MapContent({mapNavigation}: {mapNavigation: MapNavigation}): ReactEleme
 
   return (
     <>
-      <View style={StyleSheet.absoluteFill} aria-hidden={overlay !== null}>
+      <View
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+        aria-hidden={overlay !== null || selection !== null}>
         <BrowsingMap
           mapNavigation={mapNavigation}
           places={content.places}

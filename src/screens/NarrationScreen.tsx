@@ -63,11 +63,11 @@ export function NarrationScreen({route}: ScreenProps<'Narration'>): ReactElement
           style={styles.banner}
         />
       )}
-      <PlayerControls isCompact={isCompact} />
+      <PlayerControls isCompact={isCompact} hasFailed={hasFailed} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {marginHorizontal: SCREEN_MARGIN, marginTop: spacing.sm},
+  banner: {marginHorizontal: SCREEN_MARGIN, marginTop: spacing.sm, marginBottom: spacing.md},
 });

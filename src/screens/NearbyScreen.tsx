@@ -34,7 +34,7 @@ export function NearbyScreen({navigation}: ScreenProps<'Nearby'>): ReactElement 
   const openMap = (): void => navigation.navigate('Map');
 
   return (
-    <Screen>
+    <Screen sheet={selection && <PlaceSheet selection={selection} onClose={clearSelection} />}>
       <CurvedHeader
         title={t('nearby.title')}
         description={t(placeCount > 0 ? countKey : 'nearby.description', {placeCount, radius})}
@@ -52,7 +52,6 @@ export function NearbyScreen({navigation}: ScreenProps<'Nearby'>): ReactElement 
       ) : (
         <NearbyPlaceholder onOpenMap={openMap} />
       )}
-      {selection && <PlaceSheet selection={selection} onClose={clearSelection} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import {SCREEN_MARGIN, spacing} from '../assets/theme/tokens';
 import {AppText} from '../components/common/AppText';
 import {Button} from '../components/common/Button';
 import {Screen} from '../components/common/Screen';
+import {StatusBarBackground} from '../components/common/StatusBarBackground';
 import {OnboardingHero} from '../components/onboarding/OnboardingHero';
 import {PermissionCard} from '../components/onboarding/PermissionCard';
 import {useTheme} from '../hooks/useTheme';
@@ -56,6 +57,7 @@ export function OnboardingScreen(): ReactElement {
           </View>
         </View>
       </ScrollView>
+      <StatusBarBackground />
       <Button
         label={t('onboarding.continue')}
         isBusy={isCompleting}
@@ -68,8 +70,13 @@ export function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1},
-  permissions: {gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md},
+  permissions: {
+    gap: spacing.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   promise: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm},
   promiseText: {flexShrink: 1},
-  button: {marginHorizontal: SCREEN_MARGIN},
+  button: {marginHorizontal: SCREEN_MARGIN, marginTop: spacing.sm},
 });

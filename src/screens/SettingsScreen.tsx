@@ -22,8 +22,19 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
     ? t('settings.cache.size', {size: formatByteSize(sizeBytes)})
     : t(`settings.cache.${sizeBytes === null ? 'measuring' : 'empty'}`);
 
+  const confirmationSheet = isConfirming && (
+    <PromptSheet
+      isDestructive
+      icon={Database}
+      title={t('settings.cache.confirmTitle')}
+      description={t('settings.cache.confirmDescription')}
+      actions={[{label: t('settings.cache.confirm'), onPress: clear}]}
+      onClose={() => setIsConfirming(false)}
+    />
+  );
+
   return (
-    <Screen>
+    <Screen sheet={confirmationSheet}>
       <CurvedHeader title={t('settings.title')} description={t('settings.description')} />
       <SettingsList>
         <PreferenceGroups />
@@ -50,16 +61,6 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>): ReactElem
           />
         </SettingsGroup>
       </SettingsList>
-      {isConfirming && (
-        <PromptSheet
-          isDestructive
-          icon={Database}
-          title={t('settings.cache.confirmTitle')}
-          description={t('settings.cache.confirmDescription')}
-          actions={[{label: t('settings.cache.confirm'), onPress: clear}]}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </Screen>
   );
 }

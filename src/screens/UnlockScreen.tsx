@@ -1,16 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN, spacing} from '../assets/theme/tokens';
 import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
+import {StatusBarBackground} from '../components/common/StatusBarBackground';
 import {ExplorerFeatures} from '../components/unlock/ExplorerFeatures';
 import {PurchaseControls} from '../components/unlock/PurchaseControls';
 import {UnlockHero} from '../components/unlock/UnlockHero';
 import {useIsScreenActive} from '../hooks/useIsScreenActive';
-import {createThemedStyles} from '../hooks/useTheme';
 import type {ScreenProps} from '../navigation/routes';
 import {useAppSelector} from '../redux/hooks';
 import {selectIsExplorer} from '../redux/slices/entitlementSlice';
@@ -20,8 +20,8 @@ const COMPACT_HEIGHT = 720;
 export function UnlockScreen({navigation, route}: ScreenProps<'Unlock'>): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const styles = useStyles();
-  const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT;
+  const {fontScale} = useWindowDimensions();
+  const isCompact = useSafeAreaFrame().height / fontScale < COMPACT_HEIGHT;
   const isExplorer = useAppSelector(selectIsExplorer);
   // Guidance and narration must not start unseen, where the system refuses their background session.
   const canContinue = useIsScreenActive() && isExplorer;
@@ -49,21 +49,13 @@ export function UnlockScreen({navigation, route}: ScreenProps<'Unlock'>): ReactE
         />
         <ExplorerFeatures isCompact={isCompact} />
       </ScrollView>
-      <View style={[styles.statusBarBackground, {height: insets.top}]} />
+      <StatusBarBackground />
       <PurchaseControls />
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const styles = StyleSheet.create({
   content: {flexGrow: 1},
   close: {position: 'absolute', left: SCREEN_MARGIN},
-  // Keeps the white status bar readable when the cards scroll under it.
-  statusBarBackground: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    top: 0,
-    backgroundColor: colors.headerTop,
-  },
-}));
+});

@@ -1,4 +1,4 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor, within} from '@testing-library/react-native';
 import {AccessibilityInfo, View} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
@@ -6,6 +6,7 @@ import {getAnimatedStyle} from 'react-native-reanimated';
 import {createViewpoint, VIEWPOINTS} from '../../dev/seed/viewpoints';
 import {setAppState} from '../support/appState';
 import {pressButton} from '../support/browsingActions';
+import {buildPlace, ORIGIN} from '../support/builders';
 import {
   findPlaceSheet,
   getReticle,
@@ -58,6 +59,29 @@ describe('reticle', () => {
     await waitFor(() =>
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Harbour Memorial'),
     );
+  });
+
+  test('names a candidate that is beyond an Explorer’s label cap', async () => {
+    const statues = [1, 2, 3, 4, 5].map(index =>
+      buildPlace({id: `osm:n${index}`, name: `Statue ${index}`, eastM: 15, northM: 50 + index}),
+    );
+    const tower = buildPlace({id: 'osm:n6', name: 'Far Tower', northM: 300, heightM: 60});
+    await renderApp({
+      isExplorer: true,
+      settings: {labelCap: statues.length},
+      device: {...ORIGIN, headingDeg: 0, pitchDeg: 3},
+      arrange({services: {api}}) {
+        const respond = items => async circle => ({
+          kind: 'ok',
+          value: {circle, items, hasPendingTiles: false},
+        });
+        api.fetchPlaces = respond([...statues, tower]);
+        api.fetchBuildings = respond([]);
+      },
+    });
+    await waitFor(() => expect(listLabels()).toHaveLength(statues.length));
+
+    expect(await within(getReticle()).findByText('Far Tower')).toBeOnTheScreen();
   });
 
   test('uses true north where the declination is 25°', async () => {

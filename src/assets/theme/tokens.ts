@@ -54,3 +54,10 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_TITLE_LENGTH = 15;
+
+/** A long title, such as a place's name, is set smaller so that the content stays in view. */
+export function getTitleVariant(title: string): TextVariant {
+  return title.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
+}

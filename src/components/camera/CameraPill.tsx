@@ -12,8 +12,7 @@ interface CameraPillProps {
   text: string;
   leading?: ReactNode;
   maxLineCount?: number;
-  /** White instead of navy. */
-  isLight?: boolean;
+  tone?: 'navy' | 'teal' | 'white';
   /** Makes the whole pill a button. */
   onPress?(): void;
   /** Names what a press does, after `text`. */
@@ -26,7 +25,7 @@ export function CameraPill({
   text,
   leading,
   maxLineCount = 2,
-  isLight,
+  tone = 'navy',
   onPress,
   actionText,
   accessibilityLabel = text,
@@ -36,13 +35,13 @@ export function CameraPill({
     maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE,
   } as const;
   const pill = (
-    <View style={[styles.pill, isLight && styles.lightPill]}>
+    <View style={[styles.pill, styles[tone]]}>
       {leading}
       <AppText
         {...textProps}
         isCentered={!leading}
         numberOfLines={maxLineCount}
-        style={[styles.text, isLight && styles.darkText]}>
+        style={[styles.text, tone === 'white' && styles.darkText]}>
         {text}
       </AppText>
       {actionText !== undefined && (
@@ -72,9 +71,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: 18,
-    backgroundColor: palette.plate,
   },
-  lightPill: {minHeight: 36, backgroundColor: palette.white},
+  navy: {backgroundColor: palette.plate},
+  teal: {backgroundColor: palette.deepTeal},
+  white: {minHeight: 36, backgroundColor: palette.white},
   text: {flexShrink: 1, color: palette.white},
   darkText: {color: palette.navy},
   action: {color: palette.mint},

@@ -1,6 +1,7 @@
 import {type ReactElement, useCallback, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import type {DerivedValue} from 'react-native-reanimated';
+import {type DerivedValue, useAnimatedReaction} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 import type {Target} from '../../domain/identification/target';
 import {computeRowCenters, type VerticalRange} from '../../domain/labels/labelRows';
 import type {CameraOrientation} from '../../domain/pose/orientation';
@@ -11,7 +12,7 @@ import {useViewport} from '../../hooks/useViewport';
 import {useAppSelector} from '../../redux/hooks';
 import {selectIsExplorer} from '../../redux/slices/entitlementSlice';
 import {FloatingLabel} from './FloatingLabel';
-import {getPlateHeight, MAX_LABEL_WIDTH} from './LabelPlate';
+import {getPlateHeight, TYPICAL_PLATE_WIDTH} from './LabelPlate';
 import {getReticleRange} from './Reticle';
 
 interface LabelLayerProps {
@@ -22,6 +23,8 @@ interface LabelLayerProps {
   /** The heights between the banners and the controls. */
   freeRange: VerticalRange;
   onPress(target: Target): void;
+  /** Reports the aimed place while an Explorer's labels have no room for it, and otherwise null. */
+  onUnlabeledAimChange(placeId: string | null): void;
 }
 
 export function LabelLayer({
@@ -30,6 +33,7 @@ export function LabelLayer({
   orientation,
   freeRange,
   onPress,
+  onUnlabeledAimChange,
 }: LabelLayerProps): ReactElement {
   const formatDistance = useDistanceFormatter();
   const isPersistent = !useAppSelector(selectIsExplorer);
@@ -46,8 +50,18 @@ export function LabelLayer({
     orientation,
     area,
     isPersistent,
-    defaultWidth: MAX_LABEL_WIDTH,
+    defaultWidth: TYPICAL_PLATE_WIDTH,
   });
+
+  useAnimatedReaction(
+    () =>
+      aimedPlaceId && !isPersistent && !layout.get().placements[aimedPlaceId] ? aimedPlaceId : null,
+    (placeId, previousPlaceId) => {
+      if (placeId !== previousPlaceId) {
+        scheduleOnRN(onUnlabeledAimChange, placeId);
+      }
+    },
+  );
 
   // A stable handler spares every label a render on each position update.
   const latest = useRef({labeledTargets, onPress});

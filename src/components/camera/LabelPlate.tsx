@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {MIN_TOUCH_SIZE, palette, radii, spacing, typography} from '../../assets/theme/tokens';
 import type {Place} from '../../models/place';
 import {AppText} from '../common/AppText';
@@ -8,7 +9,11 @@ import {Touchable, type TouchableProps} from '../common/Touchable';
 
 /** Larger plates would cover the landmarks that they name. */
 export const MAX_LABEL_FONT_SCALE = 1.3;
-export const MAX_LABEL_WIDTH = 248;
+export const TYPICAL_PLATE_WIDTH = 248;
+/** Fits a name of about 25 characters, which most real names do not exceed. */
+const MAX_PLATE_WIDTH = 304;
+/** Leaves room on each side for the arrow of a pinned label. */
+const SIDE_MARGIN = 32;
 
 export function getPlateHeight(fontScale: number): number {
   const textHeight = typography.label.lineHeight + typography.caption.lineHeight;
@@ -39,6 +44,7 @@ export function LabelPlate({
   button,
   children,
 }: LabelPlateProps): ReactElement {
+  const maxWidth = Math.min(MAX_PLATE_WIDTH, useSafeAreaFrame().width - 2 * SIDE_MARGIN);
   const textProps = {
     color: 'textInverse',
     numberOfLines: 1,
@@ -46,7 +52,7 @@ export function LabelPlate({
   } as const;
   const content = (
     <>
-      <View style={isDimmed && styles.dimmedBadge}>
+      <View style={[isHighlighted && styles.outlinedBadge, isDimmed && styles.dimmedBadge]}>
         <CategoryBadge place={place} size={32} />
       </View>
       <View style={styles.text}>
@@ -61,7 +67,13 @@ export function LabelPlate({
   );
   const bodyStyle = [styles.body, !children && styles.bodyAlone];
   return (
-    <View style={[styles.plate, isHighlighted && styles.highlighted, isDimmed && styles.dimmed]}>
+    <View
+      style={[
+        styles.plate,
+        {maxWidth},
+        isHighlighted && styles.highlighted,
+        isDimmed && styles.dimmed,
+      ]}>
       {button ? (
         <Touchable {...button} style={bodyStyle}>
           {content}
@@ -76,7 +88,6 @@ export function LabelPlate({
 
 const styles = StyleSheet.create({
   plate: {
-    maxWidth: MAX_LABEL_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.pill,
@@ -86,6 +97,8 @@ const styles = StyleSheet.create({
   highlighted: {backgroundColor: palette.deepTeal},
   // Still gives white text a contrast of 4.5:1 over a white sky.
   dimmed: {backgroundColor: 'rgba(58, 62, 84, 0.76)', boxShadow: []},
+  // A teal badge would vanish on the teal plate.
+  outlinedBadge: {borderRadius: radii.pill, boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.5)'},
   dimmedBadge: {opacity: 0.6},
   body: {
     minHeight: MIN_TOUCH_SIZE,

@@ -11,7 +11,7 @@ import {useLocationProblem} from '../../hooks/useLocationProblem';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
-import {IconDisc} from '../common/IconDisc';
+import {IconHeading} from '../common/IconHeading';
 
 /** Explains the missing location, or else the missing camera, and offers each remedy. */
 export function PermissionPrompt(): ReactElement {
@@ -23,16 +23,7 @@ export function PermissionPrompt(): ReactElement {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <Card style={styles.card}>
-        <View style={styles.header}>
-          <IconDisc icon={locationProblem ? MapPinOff : CameraOff} size={52} />
-          <AppText
-            variant="heading"
-            accessibilityRole="header"
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}>
-            {title}
-          </AppText>
-        </View>
+        <IconHeading icon={locationProblem ? MapPinOff : CameraOff} title={title} />
         <AppText color="textSecondary">{description}</AppText>
         <View style={styles.actions}>
           {remedies.map((remedy, index) => (
@@ -66,7 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   card: {gap: spacing.md, padding: spacing.xl, borderRadius: radii.lg},
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  title: {flex: 1},
   actions: {gap: spacing.sm, marginTop: spacing.xs},
 });

@@ -7,19 +7,19 @@ import type {Target} from '../../domain/identification/target';
 import type {VerticalRange} from '../../domain/labels/labelRows';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useDistanceFormatter} from '../../hooks/useDistanceFormatter';
+import {MIN_REGULAR_SCREEN_HEIGHT} from '../../hooks/useIsShortScreen';
 import {useViewport} from '../../hooks/useViewport';
+import {CategoryBadge} from '../common/CategoryBadge';
 import {Touchable} from '../common/Touchable';
 import {CameraPill} from './CameraPill';
 
 const SIZE = 88;
 const HINT_HEIGHT = 52;
-/** A shorter screen needs the hint's space for labels. */
-const MIN_HINT_SCREEN_HEIGHT = 640;
 const TRANSITION = {duration: 160};
 
-/** Returns the heights that the reticle and its hint take, which labels avoid. */
+/** Returns the heights that the reticle and its hint take, which labels avoid. A short screen has no hint. */
 export function getReticleRange(screenHeight: number): VerticalRange {
-  const hintHeight = screenHeight >= MIN_HINT_SCREEN_HEIGHT ? HINT_HEIGHT + spacing.xs : 0;
+  const hintHeight = screenHeight >= MIN_REGULAR_SCREEN_HEIGHT ? HINT_HEIGHT + spacing.xs : 0;
   return {
     top: (screenHeight - SIZE) / 2 - spacing.xs,
     bottom: (screenHeight + SIZE) / 2 + spacing.xs + hintHeight,
@@ -28,12 +28,19 @@ export function getReticleRange(screenHeight: number): VerticalRange {
 
 interface ReticleProps {
   aimedTarget: Target | null;
+  /** Replaces the hint with the name of `aimedTarget`. */
+  showsName: boolean;
   /** Shows until there is a candidate. */
   missMessage: string | null;
   onPress(): void;
 }
 
-export function Reticle({aimedTarget, missMessage, onPress}: ReticleProps): ReactElement {
+export function Reticle({
+  aimedTarget,
+  showsName,
+  missMessage,
+  onPress,
+}: ReticleProps): ReactElement {
   const {t} = useTranslation();
   const formatDistance = useDistanceFormatter();
   const {height} = useViewport();
@@ -68,18 +75,27 @@ export function Reticle({aimedTarget, missMessage, onPress}: ReticleProps): Reac
             <View style={styles.dot} />
           </Animated.View>
         </View>
-        {hasCandidate && height >= MIN_HINT_SCREEN_HEIGHT && (
-          <CameraPill text={t('camera.tapToIdentify')} />
-        )}
+        {hasCandidate &&
+          height >= MIN_REGULAR_SCREEN_HEIGHT &&
+          (showsName ? (
+            <CameraPill
+              tone="teal"
+              text={aimedTarget.place.name}
+              leading={<CategoryBadge place={aimedTarget.place} size={22} />}
+            />
+          ) : (
+            <CameraPill text={t('camera.tapToIdentify')} />
+          ))}
       </Touchable>
       {!hasCandidate && missMessage !== null && (
-        <CameraPill isLight maxLineCount={4} text={missMessage} />
+        <CameraPill tone="white" maxLineCount={4} text={missMessage} />
       )}
     </View>
   );
 }
 
-const OUTLINE_SHADOW = '0 0 6px rgba(7, 25, 82, 0.45)';
+/** Sets the white shapes off against a pale sky. */
+const OUTLINE_SHADOW = '0 0 3px 1px rgba(7, 25, 82, 0.5)';
 
 const styles = StyleSheet.create({
   container: {
@@ -108,7 +124,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 3,
     borderColor: palette.white,
-    boxShadow: OUTLINE_SHADOW,
+    boxShadow: `${OUTLINE_SHADOW}, inset ${OUTLINE_SHADOW}`,
   },
   dot: {
     width: 8,

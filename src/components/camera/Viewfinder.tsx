@@ -1,11 +1,11 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import type {Scene} from '../../domain/identification/scene';
 import type {VerticalRange} from '../../domain/labels/labelRows';
 import {useAimedTarget} from '../../hooks/useAimedTarget';
 import type {OrientationTracking} from '../../hooks/useCameraOrientation';
 import type {Identification} from '../../hooks/useIdentification';
+import {FadingView} from '../common/FadingView';
 import {HeadingDragArea} from './HeadingCorrection';
 import {LabelLayer} from './LabelLayer';
 import {Reticle} from './Reticle';
@@ -28,9 +28,9 @@ export function Viewfinder({
   isPaused,
 }: ViewfinderProps): ReactElement {
   const aimedTarget = useAimedTarget(isPaused ? null : scene, tracking);
-  const fadeStyle = useAnimatedStyle(() => ({opacity: withTiming(isPaused ? 0 : 1)}));
+  const [unlabeledPlaceId, setUnlabeledPlaceId] = useState<string | null>(null);
   return (
-    <Animated.View aria-hidden={isPaused} style={[StyleSheet.absoluteFill, fadeStyle]}>
+    <FadingView isHidden={isPaused} style={StyleSheet.absoluteFill}>
       <HeadingDragArea correctionDeg={tracking.headingCorrectionDeg} />
       {scene && (
         <LabelLayer
@@ -39,13 +39,15 @@ export function Viewfinder({
           orientation={tracking.orientation}
           freeRange={freeRange}
           onPress={identification.identifyTarget}
+          onUnlabeledAimChange={setUnlabeledPlaceId}
         />
       )}
       <Reticle
         aimedTarget={aimedTarget}
+        showsName={aimedTarget?.place.id === unlabeledPlaceId}
         missMessage={identification.missMessage}
         onPress={identification.identifyAimedPlace}
       />
-    </Animated.View>
+    </FadingView>
   );
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import type {ColorName} from '../../assets/theme/themes';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../assets/theme/tokens';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from './AppText';
 import type {Icon} from './icon';
@@ -49,7 +50,9 @@ export function Button({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {background, content} = VARIANT_COLORS[variant];
-  const LeadingIcon = isLocked ? Lock : icon;
+  // Large text needs the width of a decorative icon.
+  const decorativeIcon = useIsLargeText() ? undefined : icon;
+  const LeadingIcon = isLocked ? Lock : decorativeIcon;
   return (
     <Touchable
       accessibilityLabel={

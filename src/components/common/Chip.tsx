@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../assets/theme/tokens';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {AppText} from './AppText';
@@ -10,6 +11,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   isSelected?: boolean;
   leading?: ReactNode;
+  maxFontScale?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -18,6 +21,8 @@ export function Chip({
   accessibilityLabel = label,
   isSelected,
   leading,
+  maxFontScale = 2,
+  style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
@@ -25,12 +30,13 @@ export function Chip({
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}>
+      style={[styles.chip, isSelected && styles.selected, style]}>
       {leading}
       <AppText
         variant="secondaryBold"
         color={isSelected ? 'onAccent' : 'text'}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}>
         {label}
       </AppText>

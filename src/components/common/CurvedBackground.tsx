@@ -1,32 +1,21 @@
-import {type ReactElement, useId} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../hooks/useTheme';
+import {VerticalGradient} from './VerticalGradient';
 
 export const CURVE_HEIGHT = 18;
 
 /** Fills its parent with the brand gradient, whose last `CURVE_HEIGHT` points are a convex curve. */
 export function CurvedBackground(): ReactElement {
   const {colors} = useTheme();
-  const gradientId = useId();
+  const stops = [
+    {offset: 0.3, color: colors.headerTop},
+    {offset: 1, color: colors.headerBottom},
+  ];
   return (
     <View aria-hidden style={styles.background}>
-      <View style={styles.gradient}>
-        <Svg
-          style={StyleSheet.absoluteFill}
-          width="100%"
-          height="100%"
-          viewBox="0 0 1 1"
-          preserveAspectRatio="none">
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0.3" stopColor={colors.headerTop} />
-              <Stop offset="1" stopColor={colors.headerBottom} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="1" height="1" fill={`url(#${gradientId})`} />
-        </Svg>
-      </View>
+      <VerticalGradient stops={stops} style={styles.gradient} />
       <Svg
         style={styles.curve}
         width="100%"

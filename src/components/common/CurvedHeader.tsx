@@ -4,7 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
+import {getTitleVariant, SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
 import {AppText} from './AppText';
 import {CURVE_HEIGHT, CurvedBackground} from './CurvedBackground';
 import {IconButton} from './IconButton';
@@ -42,10 +42,10 @@ export function CurvedHeader({
         />
         <View style={styles.titles}>
           <AppText
-            variant="title"
+            variant={getTitleVariant(title)}
             color="textInverse"
             accessibilityRole="header"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </AppText>

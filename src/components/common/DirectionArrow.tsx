@@ -22,7 +22,7 @@ export function DirectionArrow({
   }));
   return (
     <Animated.View testID="direction-arrow" style={rotationStyle}>
-      <Navigation size={size} color={colors.accent} />
+      <Navigation size={size} color={colors.accent} fill={colors.accent} strokeWidth={1.5} />
     </Animated.View>
   );
 }

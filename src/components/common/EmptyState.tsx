@@ -1,14 +1,12 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../assets/theme/tokens';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
 import type {Icon} from './icon';
 import {IconDisc} from './IconDisc';
-
-/** A shorter screen gets a smaller icon and title, which keeps the actions in view. */
-const MIN_REGULAR_HEIGHT = 640;
 
 interface EmptyStateProps {
   icon: Icon;
@@ -21,7 +19,7 @@ interface EmptyStateProps {
 /** Fills the rest of a screen that is empty, offline or failed. */
 export function EmptyState({icon, title, description, actions}: EmptyStateProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsShortScreen();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -28,7 +28,7 @@ export function PlaceRow({
   const isStacked = useIsLargeText();
   return (
     <Touchable {...touchableProps} style={styles.row}>
-      <CategoryBadge place={place} size={BADGE_SIZE} />
+      {!isStacked && <CategoryBadge place={place} size={BADGE_SIZE} />}
       <View style={styles.text}>
         <AppText variant="bodyBold" numberOfLines={3}>
           {place.name}

@@ -1,42 +1,64 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {type ReactElement, type ReactNode, useCallback, useRef} from 'react';
+import {type ReactElement, type ReactNode, useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import type {SharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
 import {useBackHandler} from '../../hooks/useBackHandler';
 import {createThemedStyles} from '../../hooks/useTheme';
 
-interface SheetProps {
+export interface SheetProps {
   /** Called after a drag, a tap on the backdrop or Android's back has closed the sheet. */
   onClose(): void;
+  /** Receives the sheet's top edge, for a screen that stays in view above it and is not dimmed. */
+  topEdgeY?: SharedValue<number>;
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop({
+  opacity = 0.25,
+  ...props
+}: BottomSheetBackdropProps & {opacity?: number}): ReactElement {
   const {t} = useTranslation();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.25}
+      opacity={opacity}
       accessibilityLabel={t('common.close')}
     />
   );
 }
 
-/** A modal bottom sheet that is as tall as its content. Mount it last in a screen to open it. */
-export function Sheet({onClose, children}: SheetProps): ReactElement {
+function ClearBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} opacity={0} />;
+}
+
+/** The library's background and handle are screen-reader stops that have no action. */
+function Background({style}: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+/** A modal bottom sheet that is as tall as its content. It opens when it mounts. */
+export function Sheet({onClose, topEdgeY, children}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
 
   useBackHandler(useCallback(() => sheetRef.current?.close(), []));
+  // A search field keeps the focus when a result is tapped, and its keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose} accessibilityViewIsModal>
@@ -46,9 +68,10 @@ export function Sheet({onClose, children}: SheetProps): ReactElement {
         enablePanDownToClose
         onClose={onClose}
         topInset={insets.top + spacing.xxxl}
-        backdropComponent={Backdrop}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}>
+        animatedPosition={topEdgeY}
+        backdropComponent={topEdgeY ? ClearBackdrop : Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}>
         <BottomSheetScrollView
           contentContainerStyle={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
           {children}
@@ -58,13 +81,21 @@ export function Sheet({onClose, children}: SheetProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const useStyles = createThemedStyles(({colors, shadows}) => ({
   background: {
     backgroundColor: colors.surface,
-    borderRadius: 0,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
-  handle: {width: 40, height: 5, backgroundColor: colors.border},
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   content: {paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs},
 }));

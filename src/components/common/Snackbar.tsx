@@ -15,6 +15,8 @@ import {Touchable} from './Touchable';
 const NOTICE_DURATION_MS = 5000;
 /** Long enough to reach Undo with a screen reader. */
 const UNDO_DURATION_MS = 10_000;
+/** Leaves the map credit at the foot of a screen in view. */
+const BOTTOM_OFFSET = 28;
 
 /** Shows the current notice over every screen, until it times out. */
 export function Snackbar(): ReactElement | null {
@@ -48,7 +50,7 @@ export function Snackbar(): ReactElement | null {
     <Animated.View
       entering={FadeInDown}
       exiting={FadeOut}
-      style={[styles.position, {bottom: insets.bottom + spacing.lg}]}>
+      style={[styles.position, {bottom: Math.max(insets.bottom, spacing.sm) + BOTTOM_OFFSET}]}>
       <View accessibilityRole="alert" style={styles.snackbar}>
         <AppText variant="secondary" color="textInverse" numberOfLines={4} style={styles.message}>
           {message}

@@ -43,7 +43,11 @@ export function Arrival({place, onListen, onDone}: ArrivalProps): ReactElement {
               />
             </View>
           )}
-          <AppText variant="title" isCentered accessibilityRole="header">
+          <AppText
+            variant="title"
+            maxFontSizeMultiplier={1.4}
+            isCentered
+            accessibilityRole="header">
             {t('guidance.arrived.title')}
           </AppText>
           <AppText color="textSecondary" isCentered>

@@ -17,7 +17,7 @@ import {selectPosition} from '../../redux/slices/positionSlice';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import type {Icon} from '../common/icon';
-import {IconDisc} from '../common/IconDisc';
+import {IconHeading} from '../common/IconHeading';
 import {GuidancePanel} from './GuidancePanel';
 import {StraightLineArrow} from './StraightLineArrow';
 
@@ -55,16 +55,7 @@ export function Failure({session: {failure, place}, onClose}: FailureProps): Rea
       </View>
       <GuidancePanel>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.message}>
-          <View style={styles.header}>
-            <IconDisc icon={locationProblem ? MapPinOff : FAILURE_ICONS[failure]} />
-            <AppText
-              variant="heading"
-              accessibilityRole="header"
-              maxFontSizeMultiplier={1.4}
-              style={styles.title}>
-              {title}
-            </AppText>
-          </View>
+          <IconHeading icon={locationProblem ? MapPinOff : FAILURE_ICONS[failure]} title={title} />
           <AppText color="textSecondary">{description}</AppText>
         </ScrollView>
         <View style={styles.actions}>
@@ -84,8 +75,6 @@ export function Failure({session: {failure, place}, onClose}: FailureProps): Rea
 const styles = StyleSheet.create({
   cameraArea: {flexGrow: 1, justifyContent: 'center', padding: spacing.sm},
   message: {gap: spacing.sm, paddingBottom: spacing.xs},
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  title: {flex: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md},
   action: {flexGrow: 1},
 });

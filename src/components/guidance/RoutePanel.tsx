@@ -28,19 +28,23 @@ const INSET_HEIGHT_FRACTION = 0.17;
 
 function RemainingDistance({progress}: {progress: RouteProgress}): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const formatDistance = useDistanceFormatter();
   const remainingM = getRemainingM(progress);
   const distance = formatDistance(remainingM);
   const duration = formatWalkingTime(estimateWalkingMinutes(remainingM));
   return (
-    <AppText
-      variant="title"
-      isTabular
-      maxFontSizeMultiplier={1.4}
-      accessibilityLabel={t('guidance.remainingLabel', {distance, duration})}>
-      {distance}
-      <AppText color="textSecondary" maxFontSizeMultiplier={1.4}>{` · ${duration}`}</AppText>
-    </AppText>
+    <View
+      accessible
+      accessibilityLabel={t('guidance.remainingLabel', {distance, duration})}
+      style={styles.remaining}>
+      <AppText variant="title" isTabular maxFontSizeMultiplier={1.4}>
+        {distance}
+      </AppText>
+      <AppText color="textSecondary" maxFontSizeMultiplier={1.4}>
+        {duration}
+      </AppText>
+    </View>
   );
 }
 
@@ -135,5 +139,11 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   attribution: {textAlign: 'left', marginTop: spacing.xs},
   resizeButton: {...StyleSheet.absoluteFill, alignItems: 'center'},
+  remaining: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 }));

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {formatDirection} from '../../assets/strings/formatGuidance';
 import {radii, spacing} from '../../assets/theme/tokens';
@@ -29,7 +29,11 @@ export function StraightLineArrow({position, place}: StraightLineArrowProps): Re
   const styles = useStyles();
   const formatDistance = useDistanceFormatter();
   const {facingDeg, sensor} = useFacingDirection(true, DIRECTION_STEP_DEG);
-  const size = Math.round(useSafeAreaFrame().height * DIAL_HEIGHT_FRACTION);
+  // The dial gives way to larger text in the panel below it.
+  const {fontScale} = useWindowDimensions();
+  const size = Math.round(
+    (useSafeAreaFrame().height * DIAL_HEIGHT_FRACTION) / Math.max(fontScale, 1),
+  );
   const isPositionStale = Date.now() - position.at > MAX_POSITION_AGE_MS;
   const bearingDeg = computeBearingDeg(position, place.featurePoint);
   const distance = formatDistance(computeDistanceM(position, place.featurePoint));

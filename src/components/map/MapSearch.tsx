@@ -29,7 +29,8 @@ function describeResult(result: MapSearchResult): ResultContent {
   switch (result.kind) {
     case 'city': {
       const {name, country} = result.city;
-      return {badge: <IconDisc icon={Building} />, title: name, description: country};
+      const description = country ?? i18n.t('map.results.city');
+      return {badge: <IconDisc icon={Building} />, title: name, description};
     }
     case 'place': {
       const {place} = result;

@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {palette, radii, spacing} from '../../assets/theme/tokens';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {AreaContentView} from '../../hooks/useAreaContent';
+import {createThemedStyles} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
 
@@ -14,6 +16,7 @@ interface MapStatusProps {
 /** Says why the map shows no places. */
 export function MapStatus({content}: MapStatusProps): ReactElement | null {
   const {t} = useTranslation();
+  const styles = useStyles();
   const status = content?.status ?? 'pickCity';
   const message = {
     pickCity: t('map.status.pickCity'),
@@ -23,11 +26,12 @@ export function MapStatus({content}: MapStatusProps): ReactElement | null {
     offline: t('common.placesStatus.offline'),
     ready: content?.places.length ? null : t('map.status.empty'),
   }[status];
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
-    <View style={styles.status} aria-live="polite">
+    <View style={styles.status}>
       {(status === 'loading' || status === 'areaLoading') && (
         <ActivityIndicator color={palette.white} />
       )}
@@ -52,7 +56,7 @@ export function MapStatus({content}: MapStatusProps): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({shadows}) => ({
   status: {
     maxWidth: '100%',
     alignSelf: 'center',
@@ -64,7 +68,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: palette.plate,
+    boxShadow: shadows.floating,
   },
   message: {flexShrink: 1},
   retry: {color: palette.mint},
-});
+}));

@@ -1,30 +1,21 @@
-import {type ReactElement, useId} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {MIN_TOUCH_SIZE} from '../../assets/theme/tokens';
 import {useTheme} from '../../hooks/useTheme';
+import {VerticalGradient} from '../common/VerticalGradient';
 
 /** Fades the map out under the status bar, which keeps the clock readable. */
 export function StatusBarScrim(): ReactElement {
-  const {colors} = useTheme();
-  const gradientId = useId();
+  const color = useTheme().colors.background;
   const height = useSafeAreaInsets().top + MIN_TOUCH_SIZE;
-  return (
-    <View aria-hidden style={styles.scrim}>
-      <Svg width="100%" height={height}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.3" stopColor={colors.background} stopOpacity={0.9} />
-            <Stop offset="1" stopColor={colors.background} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
+  const stops = [
+    {offset: 0.3, color, opacity: 0.9},
+    {offset: 1, color, opacity: 0},
+  ];
+  return <VerticalGradient stops={stops} style={[styles.scrim, {height}]} />;
 }
 
 const styles = StyleSheet.create({
-  scrim: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none'},
+  scrim: {position: 'absolute', top: 0, left: 0, right: 0},
 });

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatSourceName} from '../../assets/strings/formatSourceName';
-import {palette, radii, spacing} from '../../assets/theme/tokens';
+import {getTitleVariant, palette, radii, spacing} from '../../assets/theme/tokens';
 import type {Place} from '../../models/place';
 import type {SourceRecord} from '../../models/source';
 import {AppText} from '../common/AppText';
@@ -35,7 +35,11 @@ export function NarrationHeader({place, source, isCompact}: NarrationHeaderProps
           backgroundColor={palette.translucentWhite}
         />
       </View>
-      <AppText variant="title" color="textInverse" isCentered numberOfLines={2}>
+      <AppText
+        variant={getTitleVariant(place.name)}
+        color="textInverse"
+        isCentered
+        numberOfLines={2}>
         {place.name}
       </AppText>
       <AppText variant="secondary" color="textInverse" isCentered>

@@ -37,30 +37,44 @@ function SkipButton({isForward}: {isForward: boolean}): ReactElement {
   );
 }
 
-export function PlayerControls({isCompact}: {isCompact: boolean}): ReactElement {
+function RateChips(): ReactElement {
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const currentRate = useAppSelector(state => selectNarration(state).rate);
   return (
+    <View style={styles.rates}>
+      {NARRATION_RATES.map(rate => (
+        <Chip
+          key={rate}
+          label={t('narration.rate', {rate})}
+          accessibilityLabel={t('narration.rateLabel', {rate})}
+          isSelected={rate === currentRate}
+          maxFontScale={1.4}
+          onPress={() => dispatch(narrationRateChanged(rate))}
+          style={styles.rate}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface PlayerControlsProps {
+  isCompact: boolean;
+  /** Leaves out the position and the speed, since the user reads the text instead. */
+  hasFailed: boolean;
+}
+
+export function PlayerControls({isCompact, hasFailed}: PlayerControlsProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
     <View style={[styles.controls, {paddingBottom: insets.bottom + spacing.md}]}>
-      <SeekBar />
+      {!hasFailed && <SeekBar />}
       <View style={[styles.transport, !isCompact && styles.spaciousTransport]}>
         <SkipButton isForward={false} />
         <PlayButton size={isCompact ? 60 : 84} />
         <SkipButton isForward />
       </View>
-      <View style={styles.rates}>
-        {NARRATION_RATES.map(rate => (
-          <Chip
-            key={rate}
-            label={t('narration.rate', {rate})}
-            accessibilityLabel={t('narration.rateLabel', {rate})}
-            isSelected={rate === currentRate}
-            onPress={() => dispatch(narrationRateChanged(rate))}
-          />
-        ))}
-      </View>
+      {!hasFailed && <RateChips />}
     </View>
   );
 }
@@ -77,5 +91,6 @@ const styles = StyleSheet.create({
   spaciousTransport: {gap: spacing.xxxl, marginBottom: spacing.xl},
   skipButton: {width: 52, height: 52, alignItems: 'center', justifyContent: 'center'},
   skipLabel: {position: 'absolute', fontFamily: fontFamilies.bold},
-  rates: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm},
+  rates: {flexDirection: 'row', justifyContent: 'center', gap: spacing.sm},
+  rate: {flex: 1, maxWidth: 68, paddingHorizontal: 0},
 });

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import {type ReactElement, useCallback, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {computeBearingDeg} from '../../domain/geo/sphere';
 import {listCategories, type NearbyPlace} from '../../domain/nearby/nearbyPlaces';
 import {createPlaceMatcher, NO_FILTER} from '../../domain/nearby/placeFilter';
@@ -31,14 +31,6 @@ export function NearbyList({nearbyPlaces, position, onSelect}: NearbyListProps):
   const matchesFilter = createPlaceMatcher(filter);
   const matches = nearbyPlaces.filter(({place}) => matchesFilter(place));
 
-  const handlePress = useCallback(
-    (place: Place) => {
-      Keyboard.dismiss();
-      onSelect(place);
-    },
-    [onSelect],
-  );
-
   function renderRow({item: {place, nearestPoint, distanceM}}: {item: NearbyPlace}): ReactElement {
     const bearingDeg = computeBearingDeg(position, nearestPoint ?? position);
     return (
@@ -47,7 +39,7 @@ export function NearbyList({nearbyPlaces, position, onSelect}: NearbyListProps):
         distance={nearestPoint && formatDistance(distanceM)}
         bearingDeg={Math.round(bearingDeg / ARROW_STEP_DEG) * ARROW_STEP_DEG}
         facingDeg={facingDeg}
-        onPress={handlePress}
+        onPress={onSelect}
       />
     );
   }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../assets/theme/tokens';
+import {getTitleVariant, spacing} from '../../assets/theme/tokens';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import type {Place} from '../../models/place';
 import {AppText} from '../common/AppText';
 import {CategoryBadge} from '../common/CategoryBadge';
@@ -8,17 +9,16 @@ import {LiveDistance} from './LiveDistance';
 import {SaveButton} from './SaveButton';
 
 const BADGE_SIZE = 48;
-/** A longer name is set smaller, so that the story stays in view. */
-const MAX_TITLE_LENGTH = 15;
 const MAX_NAME_FONT_SCALE = 1.4;
 
 export function IdentificationCard({place}: {place: Place}): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.card}>
-      <CategoryBadge place={place} size={BADGE_SIZE} />
+      {!isLargeText && <CategoryBadge place={place} size={BADGE_SIZE} />}
       <View style={styles.titles}>
         <AppText
-          variant={place.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          variant={getTitleVariant(place.name)}
           accessibilityRole="header"
           maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
           {place.name}

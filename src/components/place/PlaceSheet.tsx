@@ -4,16 +4,15 @@ import {spacing} from '../../assets/theme/tokens';
 import {usePlaceSelection} from '../../hooks/usePlaceSelection';
 import {usePositionWatch} from '../../hooks/usePositionWatch';
 import type {PlaceSelection} from '../../models/place';
-import {Sheet} from '../common/Sheet';
+import {Sheet, type SheetProps} from '../common/Sheet';
 import {AlternativePlaces} from './AlternativePlaces';
 import {IdentificationCard} from './IdentificationCard';
 import {PlaceActions} from './PlaceActions';
 import {PlaceFooter} from './PlaceFooter';
 import {PlaceIntroduction} from './PlaceIntroduction';
 
-interface PlaceSheetProps {
+interface PlaceSheetProps extends Omit<SheetProps, 'children'> {
   selection: PlaceSelection;
-  onClose(): void;
 }
 
 function PlaceSheetContent({selection}: {selection: PlaceSelection}): ReactElement {
@@ -32,9 +31,9 @@ function PlaceSheetContent({selection}: {selection: PlaceSelection}): ReactEleme
   );
 }
 
-export function PlaceSheet({selection, onClose}: PlaceSheetProps): ReactElement {
+export function PlaceSheet({selection, ...sheetProps}: PlaceSheetProps): ReactElement {
   return (
-    <Sheet onClose={onClose}>
+    <Sheet {...sheetProps}>
       <PlaceSheetContent key={selection.place.id} selection={selection} />
     </Sheet>
   );

@@ -45,7 +45,7 @@ export function searchMap(
   }
   const matchesQuery = createQueryMatcher(query);
   const cityMatches = cities.filter(city =>
-    matchesQuery(toSearchText(`${city.name} ${city.country}`)),
+    matchesQuery(toSearchText(`${city.name} ${city.country ?? ''}`)),
   );
   const placeMatches = query.trim() ? searchPlaces(query, places) : [];
   return [

@@ -1,7 +1,7 @@
 import type {City} from '../../../models/map';
 
 /** Entry points for the map, each at its historic centre. Earlier ones win where names overlap. */
-const ROWS: [name: string, country: string, lat: number, lon: number][] = [
+const ROWS: [name: string, country: string | null, lat: number, lon: number][] = [
   ['Paris', 'France', 48.857, 2.345],
   ['New York', 'United States', 40.754, -73.984],
   ['Tokyo', 'Japan', 35.683, 139.76],
@@ -45,7 +45,7 @@ const ROWS: [name: string, country: string, lat: number, lon: number][] = [
   ['Kyoto', 'Japan', 35.005, 135.772],
   ['Seoul', 'South Korea', 37.574, 126.979],
   ['Hong Kong', 'China', 22.281, 114.159],
-  ['Jerusalem', 'Middle East', 31.778, 35.231],
+  ['Jerusalem', null, 31.778, 35.231],
   ['Los Angeles', 'United States', 34.054, -118.243],
   ['Chicago', 'United States', 41.882, -87.626],
   ['Toronto', 'Canada', 43.65, -79.382],
@@ -154,7 +154,7 @@ const ROWS: [name: string, country: string, lat: number, lon: number][] = [
   ['Siem Reap', 'Cambodia', 13.36, 103.856],
   ['Sofia', 'Bulgaria', 42.696, 23.326],
   ['Split', 'Croatia', 43.508, 16.44],
-  ['Taipei', 'Taiwan', 25.041, 121.515],
+  ['Taipei', null, 25.041, 121.515],
   ['Tallinn', 'Estonia', 59.437, 24.745],
   ['Tbilisi', 'Georgia', 41.691, 44.807],
   ['Tunis', 'Tunisia', 36.798, 10.171],

@@ -18,6 +18,7 @@ export const map = {
   },
   results: {
     label: '{{title}}, {{description}}',
+    city: 'City',
     coordinates: 'Go to these coordinates',
     none: 'Nothing by that name',
     noneHint:
