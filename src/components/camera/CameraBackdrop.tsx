@@ -12,13 +12,19 @@ import {VerticalGradient} from '../common/VerticalGradient';
 
 /** The scrim darkens the top and the bottom, where white controls lie on the image. */
 const SCRIM_STOPS = [
-  {offset: 0, opacity: 0.75},
+  {offset: 0, opacity: 0.5},
   {offset: 0.12, opacity: 0.5},
   {offset: 0.26, opacity: 0},
   {offset: 0.7, opacity: 0},
   {offset: 0.87, opacity: 0.7},
   {offset: 1, opacity: 0.92},
 ].map(stop => ({...stop, color: palette.navy}));
+
+/** Stays under the status bar while the image and its scrim move up. */
+const STATUS_BAR_STOPS = [
+  {offset: 0, color: palette.navy, opacity: 0.65},
+  {offset: 0.12, color: palette.navy, opacity: 0},
+];
 
 interface CameraBackdropProps {
   /** The top edge of an open sheet. The image moves up, so that its centre stays in view. */
@@ -39,8 +45,9 @@ export function CameraBackdrop({sheetTopY}: CameraBackdropProps): ReactElement {
     <View aria-hidden style={styles.backdrop}>
       <Animated.View style={[StyleSheet.absoluteFill, offsetStyle]}>
         {isGranted && isFocused && <CameraView isActive={isForeground} />}
+        <VerticalGradient stops={SCRIM_STOPS} style={StyleSheet.absoluteFill} />
       </Animated.View>
-      <VerticalGradient stops={SCRIM_STOPS} style={StyleSheet.absoluteFill} />
+      <VerticalGradient stops={STATUS_BAR_STOPS} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

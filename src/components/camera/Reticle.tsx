@@ -70,10 +70,10 @@ export function Reticle({
         onPress={onPress}
         style={styles.button}>
         <View style={styles.target}>
-          <Animated.View style={[styles.halo, haloStyle]} />
           <Animated.View style={[styles.ring, ringStyle]}>
             <View style={styles.dot} />
           </Animated.View>
+          <Animated.View style={[styles.halo, haloStyle]} />
         </View>
         {hasCandidate &&
           height >= MIN_REGULAR_SCREEN_HEIGHT &&
@@ -95,7 +95,7 @@ export function Reticle({
 }
 
 /** Sets the white shapes off against a pale sky. */
-const OUTLINE_SHADOW = '0 0 3px 1px rgba(7, 25, 82, 0.5)';
+const OUTLINE_SHADOW = '0 0 4px rgba(7, 25, 82, 0.6)';
 
 const styles = StyleSheet.create({
   container: {
