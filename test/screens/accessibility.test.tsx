@@ -7,9 +7,19 @@ import {walkUntilRemaining} from '../support/explorerActions';
 import {PHONE_METRICS} from '../support/phoneMetrics';
 import {renderApp} from '../support/renderApp';
 
+// A sheet closes only after its real scroll view has reported the content's height.
+jest.unmock('@gorhom/bottom-sheet');
+
+// That scroll view warns that it has no native node handle.
+beforeAll(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+});
+
 const LOCATION_DENIED = {device: {permissions: {camera: 'granted', location: 'denied'}}};
 
-const queryModal = () => screen.UNSAFE_queryAllByProps({accessibilityViewIsModal: true})[0] ?? null;
+const MODAL_PROPS = {accessibilityViewIsModal: true};
+
+const isModalOpen = () => screen.UNSAFE_queryAllByProps(MODAL_PROPS).length > 0;
 
 function waitForAnnouncement(pattern) {
   return waitFor(() =>
@@ -90,8 +100,9 @@ describe('the Android back button', () => {
 
   /** A sheet opens once its parts are measured, which no layout engine does in Jest. */
   async function layOutModal() {
-    await waitFor(() => expect(queryModal()).not.toBeNull());
-    const [container, ...parts] = queryModal().findAll(
+    await waitFor(() => expect(isModalOpen()).toBe(true));
+    const modal = screen.UNSAFE_getByProps(MODAL_PROPS);
+    const [container, ...parts] = modal.findAll(
       node => typeof node.type === 'string' && node.props.onLayout,
     );
     const layOut = (node, height) =>
@@ -99,7 +110,7 @@ describe('the Android back button', () => {
     await act(async () => {
       layOut(container, PHONE_METRICS.frame.height);
       parts.forEach(part => layOut(part, 100));
-      queryModal()
+      modal
         .findAll(node => typeof node.type === 'string' && node.props.onContentSizeChange)
         .forEach(node => node.props.onContentSizeChange(PHONE_METRICS.frame.width, 300));
     });
@@ -142,7 +153,7 @@ describe('the Android back button', () => {
 
     await pressBack();
 
-    await waitFor(() => expect(queryModal()).toBeNull());
+    await waitFor(() => expect(isModalOpen()).toBe(false));
     expect(await screen.findByRole('button', {name: buttonName})).toBeOnTheScreen();
   });
 });

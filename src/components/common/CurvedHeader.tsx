@@ -65,7 +65,7 @@ export function CurvedHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: CURVE_HEIGHT + spacing.xl},
+  header: {zIndex: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: CURVE_HEIGHT + spacing.xl},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   titles: {flex: 1},
 });

@@ -5,13 +5,16 @@ import {SCREEN_MARGIN, spacing} from '../../assets/theme/tokens';
 import {createThemedStyles} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
+import {CURVE_HEIGHT} from '../common/CurvedBackground';
 
 /** The scrolling body of a screen of `SettingsGroup`s. */
 export function SettingsList({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={[styles.list, {paddingBottom: insets.bottom + spacing.xxl}]}>
+    <ScrollView
+      style={styles.scroller}
+      contentContainerStyle={[styles.list, {paddingBottom: insets.bottom + spacing.xxl}]}>
       {children}
     </ScrollView>
   );
@@ -49,7 +52,9 @@ export function SettingsGroup({title, children}: SettingsGroupProps): ReactEleme
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  list: {gap: spacing.xl, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.lg},
+  // Scrolls under the header's curve.
+  scroller: {marginTop: -CURVE_HEIGHT},
+  list: {gap: spacing.xl, paddingHorizontal: SCREEN_MARGIN, paddingTop: CURVE_HEIGHT + spacing.lg},
   title: {marginBottom: spacing.sm, marginLeft: spacing.xs},
   card: {paddingVertical: spacing.xs},
   separator: {height: 1, backgroundColor: colors.surfaceMuted},
