@@ -1,25 +1,15 @@
-import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {act, screen, waitFor, within} from '@testing-library/react-native';
 import {AccessibilityInfo, BackHandler, Keyboard} from 'react-native';
 import {VIEWPOINTS} from '../../dev/seed/viewpoints';
 import {openHistoryWith, openNearby, pressButton} from '../support/browsingActions';
 import {identifyPlace} from '../support/cameraActions';
 import {walkUntilRemaining} from '../support/explorerActions';
-import {PHONE_METRICS} from '../support/phoneMetrics';
 import {renderApp} from '../support/renderApp';
-
-// A sheet closes only after its real scroll view has reported the content's height.
-jest.unmock('@gorhom/bottom-sheet');
-
-// That scroll view warns that it has no native node handle.
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-});
 
 const LOCATION_DENIED = {device: {permissions: {camera: 'granted', location: 'denied'}}};
 
-const MODAL_PROPS = {accessibilityViewIsModal: true};
-
-const isModalOpen = () => screen.UNSAFE_queryAllByProps(MODAL_PROPS).length > 0;
+const isModalOpen = () =>
+  screen.UNSAFE_queryAllByProps({accessibilityViewIsModal: true}).length > 0;
 
 function waitForAnnouncement(pattern) {
   return waitFor(() =>
@@ -98,24 +88,6 @@ describe('the Android back button', () => {
   /** Android calls the newest listener first, until one returns true. */
   const pressBack = () => act(async () => [...listeners].reverse().some(listener => listener()));
 
-  /** A sheet opens once its parts are measured, which no layout engine does in Jest. */
-  async function layOutModal() {
-    await waitFor(() => expect(isModalOpen()).toBe(true));
-    const modal = screen.UNSAFE_getByProps(MODAL_PROPS);
-    const [container, ...parts] = modal.findAll(
-      node => typeof node.type === 'string' && node.props.onLayout,
-    );
-    const layOut = (node, height) =>
-      fireEvent(node, 'layout', {nativeEvent: {layout: {...PHONE_METRICS.frame, height}}});
-    await act(async () => {
-      layOut(container, PHONE_METRICS.frame.height);
-      parts.forEach(part => layOut(part, 100));
-      modal
-        .findAll(node => typeof node.type === 'string' && node.props.onContentSizeChange)
-        .forEach(node => node.props.onContentSizeChange(PHONE_METRICS.frame.width, 300));
-    });
-  }
-
   async function pressButtons(...names) {
     for (const name of names) {
       await pressButton(name);
@@ -149,7 +121,7 @@ describe('the Android back button', () => {
   ])('closes %s and stays on %s', async (_sheet, _screen, preset, openSheet, buttonName) => {
     await renderApp(preset);
     await openSheet();
-    await layOutModal();
+    await waitFor(() => expect(isModalOpen()).toBe(true));
 
     await pressBack();
 

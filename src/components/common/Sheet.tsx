@@ -55,8 +55,12 @@ export function Sheet({onClose, topEdgeY, children}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const hasOpenedRef = useRef(false);
 
-  useBackHandler(useCallback(() => sheetRef.current?.close(), []));
+  // The library ignores close() until it has measured the sheet.
+  useBackHandler(
+    useCallback(() => (hasOpenedRef.current ? sheetRef.current?.close() : onClose()), [onClose]),
+  );
   // A search field keeps the focus when a result is tapped, and its keyboard would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -66,6 +70,7 @@ export function Sheet({onClose, topEdgeY, children}: SheetProps): ReactElement {
         ref={sheetRef}
         accessible={false}
         enablePanDownToClose
+        onChange={() => (hasOpenedRef.current = true)}
         onClose={onClose}
         topInset={insets.top + spacing.xxxl}
         animatedPosition={topEdgeY}
