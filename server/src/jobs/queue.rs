@@ -43,11 +43,15 @@ impl JobQueue {
         )
         .execute(&self.pool)
         .await?;
+        // `DO UPDATE` would lock an unchanged row too, and a worker skips a locked job.
         sqlx::query!(
-            "INSERT INTO apalis.jobs (id, job_type, idempotency_key, job, priority, max_attempts, metadata)
+            "WITH raised AS (
+                 UPDATE apalis.jobs SET priority = $4
+                 WHERE job_type = $1 AND idempotency_key = $2 AND priority < $4
+             )
+             INSERT INTO apalis.jobs (id, job_type, idempotency_key, job, priority, max_attempts, metadata)
              VALUES (apalis.generate_ulid(), $1, $2, $3, $4, $5, '')
-             ON CONFLICT (job_type, idempotency_key) DO UPDATE SET priority = excluded.priority
-             WHERE jobs.priority < excluded.priority",
+             ON CONFLICT (job_type, idempotency_key) DO NOTHING",
             J::QUEUE,
             key,
             payload,

@@ -4,6 +4,7 @@ use geo::Coord;
 use serde_json::{Value, json};
 use wiremock::matchers::{body_string_contains, method};
 use wiremock::{Mock, MockServer, ResponseTemplate};
+use yonder_server::coverage::{Tile, TileJob};
 
 use super::extract::*;
 use crate::support::{TestApp, find_reference_data, wait_until};
@@ -139,6 +140,34 @@ async fn a_route_crosses_the_border_between_fetched_tiles() {
     let route = app.post("/route", &ends).await.expect_ok();
 
     assert_eq!(route["distanceM"], 2223.9);
+}
+
+/// A worker skips a locked job, and would then fetch a farther tile first.
+#[tokio::test]
+async fn enqueueing_a_waiting_job_again_does_not_lock_it() {
+    let app = TestApp::start().await;
+    let job = TileJob(Tile { x: 1, y: 1 });
+    app.state.jobs.enqueue(&job, 5).await.unwrap();
+
+    app.state.jobs.enqueue(&job, 5).await.unwrap();
+
+    let query = sqlx::query_scalar("SELECT xmax::text FROM apalis.jobs");
+    let locker_id: String = query.fetch_one(&app.state.pool).await.unwrap();
+    assert_eq!(locker_id, "0");
+}
+
+#[tokio::test]
+async fn enqueueing_a_waiting_job_again_keeps_the_higher_priority() {
+    let app = TestApp::start().await;
+    let job = TileJob(Tile { x: 1, y: 1 });
+
+    for priority in [1, 7, 3] {
+        app.state.jobs.enqueue(&job, priority).await.unwrap();
+    }
+
+    let query = sqlx::query_scalar("SELECT priority FROM apalis.jobs");
+    let priorities: Vec<i32> = query.fetch_all(&app.state.pool).await.unwrap();
+    assert_eq!(priorities, [7]);
 }
 
 #[tokio::test]
