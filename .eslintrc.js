@@ -31,7 +31,7 @@ const ABOVE_REDUX = ['screens', 'components', 'hooks', 'context', 'navigation'];
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'server/', 'android/', 'ios/', '*.generated.ts'],
+  ignorePatterns: ['build/', '/server/', 'android/', 'ios/', '*.generated.ts'],
   env: {es2022: true},
   overrides: [
     {

@@ -11,7 +11,12 @@ export function buildServer(profile: 'dev' | 'release' = 'dev'): string {
   const messages = execFileSync(
     'cargo',
     ['build', '--profile', profile, '--message-format', 'json-render-diagnostics'],
-    {cwd: resolve(PROJECT_DIRECTORY, 'server'), encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'], maxBuffer: Infinity},
+    {
+      cwd: resolve(PROJECT_DIRECTORY, 'server'),
+      encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
+      maxBuffer: Infinity,
+    },
   );
   return messages
     .trim()

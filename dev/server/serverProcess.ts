@@ -16,16 +16,26 @@ export const SEED_COMMANDS = [
 ];
 
 /** Rejects with the server's own error message. */
-export async function runServerCommand(binaryPath: string, commandArguments: string[], variables: Record<string, string> = {}): Promise<void> {
+export async function runServerCommand(
+  binaryPath: string,
+  commandArguments: string[],
+  variables: Record<string, string> = {},
+): Promise<void> {
   try {
-    await promisify(execFile)(binaryPath, commandArguments, {cwd: PROJECT_DIRECTORY, env: {...process.env, ...variables}});
+    await promisify(execFile)(binaryPath, commandArguments, {
+      cwd: PROJECT_DIRECTORY,
+      env: {...process.env, ...variables},
+    });
   } catch (error) {
     throw new Error((error as {stderr?: string}).stderr?.trim() || String(error));
   }
 }
 
 /** Starts `serve` and resolves once it listens. */
-export function startServer(binaryPath: string, variables: Record<string, string>): Promise<RunningServer> {
+export function startServer(
+  binaryPath: string,
+  variables: Record<string, string>,
+): Promise<RunningServer> {
   const child = spawn(binaryPath, ['serve'], {
     cwd: PROJECT_DIRECTORY,
     env: {...process.env, RUST_LOG: 'info', ...variables},
