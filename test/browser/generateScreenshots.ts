@@ -2,6 +2,7 @@ import {mkdirSync, readdirSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {parseArgs} from 'node:util';
+import {setColorScheme} from './support/colorScheme';
 import {startPreview} from './support/preview';
 
 const VIEWPORTS = [
@@ -44,9 +45,7 @@ async function captureScene(preview, {scene, viewport}, outputDirectory) {
     await scene.act(page);
     await page.evaluate(resetClippedScroll);
     for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({colorScheme});
-      // The page learns of the scheme in its next frame, which is late on a busy machine.
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await setColorScheme(page, colorScheme);
       await page.waitForTimeout(SETTLE_DURATION_MS);
       await saveScreenshot(colorScheme);
     }

@@ -7,6 +7,7 @@ import {findChromium} from '../../../dev/preview/findChromium';
 import {METRO_VARIABLES} from '../../../dev/preview/metro';
 import {PROJECT_DIRECTORY} from '../../../dev/server/binary';
 import {startTestServer} from '../../support/testServer';
+import {recordMediaQueries} from './colorScheme';
 import {startCachingProxy} from './cachingProxy';
 
 const POLL_INTERVAL_MS = 250;
@@ -75,6 +76,7 @@ export async function startPreview({mode = 'development', apiUrl} = {}) {
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     // tsx wraps named functions in __name(), which the functions that run in the page then need.
     await context.addInitScript(`window.__name = target => target; ${initScript}`);
+    await context.addInitScript(recordMediaQueries);
     const page = await context.newPage();
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
